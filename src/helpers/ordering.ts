@@ -1,0 +1,55 @@
+import type { RatingTally, RatingTotal } from '../types/repository';
+import { RECENT } from './ratings';
+
+export type ReedSort = 'name' | 'average' | 'trailing3';
+
+/** Lower than any rating, so that a missing figure sorts last. */
+const MISSING = 0;
+
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+/** Natural order: "Reed 2" comes before "Reed 10". */
+export function compareNames(a: string, b: string): number {
+  return collator.compare(a, b);
+}
+
+/** Earliest first, with "never" before any time. */
+export function compareTimes(a: string | null, b: string | null): number {
+  if (a === b) return 0;
+  return (a ?? '') < (b ?? '') ? -1 : 1;
+}
+
+export function trueFirst(a: boolean, b: boolean): number {
+  return Number(b) - Number(a);
+}
+
+function mean({ ratings, ratingSum }: RatingTotal): number {
+  return ratings > 0 ? ratingSum / ratings : MISSING;
+}
+
+/** Highest average first; more ratings break a tie. */
+export function compareAverages(a: RatingTotal, b: RatingTotal): number {
+  return mean(b) - mean(a) || b.ratings - a.ratings;
+}
+
+/** Like `compareAverages`, but an average of too few ratings comes after the ranked ones. */
+export function compareRanks(a: RatingTotal, b: RatingTotal): number {
+  return trueFirst(a.ratings >= RECENT, b.ratings >= RECENT) || compareAverages(a, b);
+}
+
+function sortFigure(tally: RatingTally | undefined, sort: ReedSort): number {
+  if (!tally || sort === 'name') return MISSING;
+  if (sort === 'average') return mean(tally);
+  return tally.ratings >= RECENT ? tally.recentSum : MISSING;
+}
+
+export function sortReeds<Item extends { id: string; label: string }>(
+  reeds: readonly Item[],
+  sort: ReedSort,
+  tallies: ReadonlyMap<string, RatingTally>,
+): Item[] {
+  return reeds
+    .map((reed) => ({ reed, figure: sortFigure(tallies.get(reed.id), sort) }))
+    .sort((a, b) => b.figure - a.figure || compareNames(a.reed.label, b.reed.label))
+    .map(({ reed }) => reed);
+}

@@ -1,0 +1,40 @@
+import { LOG_TABLES, type LogTable, type Records } from './records';
+
+/** The player's records, and two tables of unfinished business that stay out of backups. */
+export interface Rows extends Records {
+  /** Sessions that have ended but are still to be offered a rating, by session id. */
+  pendingRatings: { id: string };
+  /** Audio files that no recording owns and that are safe to delete, by file name. */
+  looseAudio: { id: string };
+}
+
+export type TableName = keyof Rows;
+
+export const TABLE_NAMES: TableName[] = [...LOG_TABLES, 'pendingRatings', 'looseAudio'];
+
+export function keyColumns(table: TableName): string[] {
+  return table === 'rotationMembers' ? ['setId', 'reedId'] : ['id'];
+}
+
+type References = { [Table in TableName]?: { [Column in keyof Rows[Table]]?: LogTable } };
+
+/** The table that each referring column points into. */
+export const REFERENCES: References = {
+  breakInSteps: { cycleId: 'breakInCycles' },
+  reeds: {
+    defaultInstrumentId: 'instruments',
+    defaultMouthpieceId: 'mouthpieces',
+    breakInCycleId: 'breakInCycles',
+  },
+  rotationMembers: { setId: 'rotationSets', reedId: 'reeds' },
+  sessions: {
+    reedId: 'reeds',
+    setId: 'rotationSets',
+    suggestedReedId: 'reeds',
+    instrumentId: 'instruments',
+    mouthpieceId: 'mouthpieces',
+  },
+  sessionNotes: { sessionId: 'sessions' },
+  recordings: { sessionId: 'sessions', reedId: 'reeds' },
+  pendingRatings: { id: 'sessions' },
+};
