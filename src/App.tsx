@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { Toasts } from './components/Toasts';
+import { Launch } from './navigation/Launch';
+import { OverlayProvider } from './providers/OverlayProvider';
+import { ServicesContext } from './providers/services';
+import { TapShieldProvider } from './providers/TapShieldProvider';
+import { createStore } from './store/store';
+import { IsDarkContext } from './theme';
+import type { Services } from './types/services';
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [store] = useState(() => createStore(services));
+  const isDark = useColorScheme() === 'dark';
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <IsDarkContext value={isDark}>
+          <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+          <Surface>
+            <ErrorBoundary>
+              <OverlayProvider>
+                <Launch />
+              </OverlayProvider>
+            </ErrorBoundary>
+            <Toasts />
+          </Surface>
+        </IsDarkContext>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}
+
+/** What every screen needs from the display: gestures, safe areas, the keyboard and taps. */
+function Surface({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <TapShieldProvider>{children}</TapShieldProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

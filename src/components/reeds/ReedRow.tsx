@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReedSummary } from '../../helpers/reedSummary';
+import { causeHint, speakCondition, STATUS_NAMES } from '../../helpers/wording/reed';
+import { counted, dotted, NO_FIGURE, spoken } from '../../helpers/wording/text';
+import { layout, SPACE } from '../../theme';
+import { rowStyle } from '../Row';
+import { Caption, Text } from '../Text';
+import { Touchable, type Action } from '../Touchable';
+import { DropBadge } from './DropBadge';
+import { ReedArt } from './ReedArt';
+
+interface Props extends Pick<ViewProps, 'role' | 'aria-checked'> {
+  summary: ReedSummary;
+  /** Replaces the usual line under the label. */
+  subtitle?: string;
+  /** The name of the field whose value this row shows. */
+  field?: string;
+  withArt?: boolean;
+  accessory?: ReactNode;
+  onPress: Action;
+}
+
+export function ReedRow({
+  summary,
+  subtitle = describe(summary),
+  field,
+  withArt = true,
+  accessory,
+  ...props
+}: Props): ReactNode {
+  const { reed, figures } = summary;
+  const hint = causeHint(summary);
+  const name = field ? `${field}: ${reed.label}` : reed.label;
+  return (
+    <Touchable {...props} label={spoken(name, subtitle, speakCondition(summary))} style={rowStyle}>
+      {withArt && <ReedArt type={reed.instrumentType} height={48} />}
+      <View style={layout.fill}>
+        <Text variant="heading">{reed.label}</Text>
+        <Caption>{subtitle}</Caption>
+        {(figures.dropping || hint) && (
+          <View style={[layout.wrap, styles.warning]}>
+            {figures.dropping && <DropBadge />}
+            <Caption variant="tag">{hint}</Caption>
+          </View>
+        )}
+      </View>
+      <View style={styles.figures}>
+        <Text variant="heading">{figures.average ?? NO_FIGURE}</Text>
+        {figures.trailing3 && <Caption>{`Last 3: ${figures.trailing3}`}</Caption>}
+      </View>
+      {accessory}
+    </Touchable>
+  );
+}
+
+function describe({ reed, figures }: ReedSummary): string {
+  return dotted(
+    reed.status !== 'active' && STATUS_NAMES[reed.status],
+    figures.ratings > 0 ? counted(figures.ratings, 'rating') : 'No ratings',
+    reed.brandCut,
+  );
+}
+
+const styles = StyleSheet.create({
+  warning: { marginTop: SPACE.xs, rowGap: SPACE.xs },
+  figures: { alignItems: 'flex-end', maxWidth: '40%' },
+});

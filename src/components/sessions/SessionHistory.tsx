@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { describePlayedOn } from '../../helpers/wording/gear';
+import { dotted, NO_FIGURE } from '../../helpers/wording/text';
+import { formatDay, formatDuration } from '../../helpers/wording/time';
+import { useToday } from '../../providers/TodayProvider';
+import type { HistoryEntry, HistoryOwner } from '../../queries/sessions';
+import { api } from '../../store/api';
+import { useWhileShown } from '../../store/hooks';
+import type { Navigation } from '../../types/routes';
+import { Button } from '../Button';
+import { RowCard } from '../Card';
+import { Loaded } from '../Loaded';
+import { Row } from '../Row';
+import { Section } from '../Section';
+import { Text } from '../Text';
+
+/** The sessions of one reed or one piece of gear, newest first, a page at a time. */
+export function SessionHistory(owner: HistoryOwner): ReactNode {
+  const query = api.useHistoryInfiniteQuery(owner, useWhileShown());
+  return (
+    <Section title="Sessions">
+      <Loaded query={query}>
+        {({ pages }) => (
+          <RowCard>
+            {pages[0]?.items.length === 0 && (
+              <Row title="No sessions yet" subtitle="Each one appears here when it ends." />
+            )}
+            {pages.flatMap(({ items }) =>
+              items.map((entry) => (
+                <HistoryRow
+                  key={entry.session.id}
+                  entry={entry}
+                  namesReed={owner.link !== 'reedId'}
+                />
+              )),
+            )}
+            {query.hasNextPage && (
+              <Button variant="plain" label="Show earlier sessions" onPress={query.fetchNextPage} />
+            )}
+          </RowCard>
+        )}
+      </Loaded>
+    </Section>
+  );
+}
+
+const HistoryRow = memo(function HistoryRow({
+  entry,
+  namesReed,
+}: {
+  entry: HistoryEntry;
+  namesReed: boolean;
+}): ReactNode {
+  const navigation = useNavigation<Navigation>();
+  const { session, reed, rig } = entry;
+  return (
+    <Row
+      title={dotted(formatDay(session.startedAt, useToday()), namesReed && reed.label)}
+      subtitle={dotted(formatDuration(session.durationSec ?? 0), describePlayedOn(rig))}
+      value={<Text variant="heading">{session.rating ?? NO_FIGURE}</Text>}
+      spokenValue={session.rating ? `rated ${session.rating}` : 'not rated'}
+      onPress={() => navigation.push('SessionDetail', { sessionId: session.id })}
+    />
+  );
+});
