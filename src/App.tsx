@@ -10,6 +10,7 @@ import { Launch } from './navigation/Launch';
 import { OverlayProvider } from './providers/OverlayProvider';
 import { ServicesContext } from './providers/services';
 import { TapShieldProvider } from './providers/TapShieldProvider';
+import { TodayProvider } from './providers/TodayProvider';
 import { createStore } from './store/store';
 import { IsDarkContext } from './theme';
 import type { Services } from './types/services';
@@ -22,27 +23,29 @@ export function App({ services }: { services: Services }): ReactNode {
       <StoreProvider store={store}>
         <IsDarkContext value={isDark}>
           <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-          <Surface>
+          <Surroundings>
             <ErrorBoundary>
               <OverlayProvider>
                 <Launch />
               </OverlayProvider>
             </ErrorBoundary>
             <Toasts />
-          </Surface>
+          </Surroundings>
         </IsDarkContext>
       </StoreProvider>
     </ServicesContext>
   );
 }
 
-/** What every screen needs from the display: gestures, safe areas, the keyboard and taps. */
-function Surface({ children }: { children: ReactNode }): ReactNode {
+/** What every screen and dialog needs: gestures, safe areas, the keyboard, taps and the date. */
+function Surroundings({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <TapShieldProvider>{children}</TapShieldProvider>
+          <TapShieldProvider>
+            <TodayProvider>{children}</TodayProvider>
+          </TapShieldProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

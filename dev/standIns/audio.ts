@@ -62,7 +62,7 @@ export function createBrowserAudio(disk: Disk): Audio {
         player.src = URL.createObjectURL(new Blob([await readFile(disk, path)]));
         loadedPath = path;
       }
-      player.onended = () => onEnd('finished');
+      player.onended = () => onEnd('stopped');
       await player.play();
     },
 

@@ -5,13 +5,23 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { RADIUS, SPACE, themedStyles } from '../theme';
 import { Text } from './Text';
 
+/** Clears the tabs together with a screen's main button. */
+const FOOTER_CLEARANCE = 144;
+
 // The stock body cuts its text after one line.
 const CONFIG: ToastConfig = {
   success: ({ text1, isVisible }) => <Notice message={text1} isVisible={isVisible} />,
 };
 
 export function Toasts(): ReactNode {
-  return <Toast config={CONFIG} swipeable={false} topOffset={useSafeAreaInsets().top + SPACE.s} />;
+  return (
+    <Toast
+      config={CONFIG}
+      swipeable={false}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + FOOTER_CLEARANCE}
+    />
+  );
 }
 
 function Notice({ message, isVisible }: { message?: string; isVisible: boolean }): ReactNode {
@@ -28,7 +38,7 @@ function Notice({ message, isVisible }: { message?: string; isVisible: boolean }
 
 const useStyles = themedStyles((colors) => ({
   notice: {
-    maxWidth: '76%',
+    maxWidth: '90%',
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.m,
     borderRadius: RADIUS.control,

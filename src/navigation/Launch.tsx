@@ -7,7 +7,6 @@ import {
 import type { ReactNode } from 'react';
 import { LoadedScreen } from '../components/Loaded';
 import type { Unfinished } from '../operations/launch';
-import { TodayProvider } from '../providers/TodayProvider';
 import { api } from '../store/api';
 import { useColors, useIsDark } from '../theme';
 import { Screens } from './Screens';
@@ -20,15 +19,13 @@ export function Launch(): ReactNode {
   return (
     <LoadedScreen query={query} header={null}>
       {(unfinished) => (
-        <TodayProvider>
-          <NavigationContainer
-            theme={{ ...base, colors: { ...base.colors, background } }}
-            initialState={startingPoint(unfinished)}
-            documentTitle={{ enabled: false }}
-          >
-            <Screens />
-          </NavigationContainer>
-        </TodayProvider>
+        <NavigationContainer
+          theme={{ ...base, colors: { ...base.colors, background } }}
+          initialState={startingPoint(unfinished)}
+          documentTitle={{ enabled: false }}
+        >
+          <Screens />
+        </NavigationContainer>
       )}
     </LoadedScreen>
   );

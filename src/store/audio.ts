@@ -68,7 +68,7 @@ export function play({ id, fileName }: Recording): Thunk<Promise<void>> {
   return async (dispatch, getState, { services: { audio, files } }) => {
     if (selectIsRecording(getState())) return;
 
-    function onEnd(outcome: 'finished' | 'failed'): void {
+    function onEnd(outcome: 'stopped' | 'failed'): void {
       dispatch(playbackStopped(id));
       if (outcome === 'failed') notify('This recording cannot be played.');
     }

@@ -58,7 +58,7 @@ export const TOUCH_TARGET = 48;
 
 /** Arrangements that recur on every screen. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.s },
   stack: { gap: SPACE.s },

@@ -14,7 +14,7 @@ export interface Audio {
   /** Deletes what is left of takes that the app was killed in the middle of. */
   discardUnfinished(): Promise<void>;
   /** Resumes the file if it is the paused one. `onEnd` reports that it stopped by itself. */
-  play(path: string, onEnd: (outcome: 'finished' | 'failed') => void): Promise<void>;
+  play(path: string, onEnd: (outcome: 'stopped' | 'failed') => void): Promise<void>;
   pause(): void;
 }
 

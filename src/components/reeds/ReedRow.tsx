@@ -36,18 +36,22 @@ export function ReedRow({
     <Touchable {...props} label={spoken(name, subtitle, speakCondition(summary))} style={rowStyle}>
       {withArt && <ReedArt type={reed.instrumentType} height={48} />}
       <View style={layout.fill}>
-        <Text variant="heading">{reed.label}</Text>
-        <Caption>{subtitle}</Caption>
+        <View style={styles.line}>
+          <Text variant="heading" style={layout.fill}>
+            {reed.label}
+          </Text>
+          <Text variant="heading">{figures.average ?? NO_FIGURE}</Text>
+        </View>
+        <View style={styles.line}>
+          <Caption style={styles.subtitle}>{subtitle}</Caption>
+          <Caption>{figures.trailing3 && `Last 3: ${figures.trailing3}`}</Caption>
+        </View>
         {(figures.dropping || hint) && (
           <View style={[layout.wrap, styles.warning]}>
             {figures.dropping && <DropBadge />}
             <Caption variant="tag">{hint}</Caption>
           </View>
         )}
-      </View>
-      <View style={styles.figures}>
-        <Text variant="heading">{figures.average ?? NO_FIGURE}</Text>
-        {figures.trailing3 && <Caption>{`Last 3: ${figures.trailing3}`}</Caption>}
       </View>
       {accessory}
     </Touchable>
@@ -64,5 +68,6 @@ function describe({ reed, figures }: ReedSummary): string {
 
 const styles = StyleSheet.create({
   warning: { marginTop: SPACE.xs, rowGap: SPACE.xs },
-  figures: { alignItems: 'flex-end', maxWidth: '40%' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },
+  subtitle: { flexGrow: 1, flexBasis: '45%', minWidth: 0 },
 });

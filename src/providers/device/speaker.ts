@@ -7,9 +7,13 @@ export function createSpeaker(): Pick<Audio, 'play' | 'pause'> {
   let loaded: { path: string; player: AudioPlayer } | null = null;
   let wantedPath: string | null = null;
 
-  function unload(): void {
-    loaded?.player.pause();
+  function pause(): void {
+    wantedPath = null;
     loaded?.player.removeAllListeners('playbackStatusUpdate');
+    loaded?.player.pause();
+  }
+
+  function unload(): void {
     loaded?.player.remove();
     loaded?.player.release();
     loaded = null;
@@ -25,24 +29,30 @@ export function createSpeaker(): Pick<Audio, 'play' | 'pause'> {
   }
 
   return {
+    pause,
+
     async play(path, onEnd) {
+      pause();
       wantedPath = path;
       await setAudioMode({ allowsRecording: false });
       if (wantedPath !== path) return;
 
       const player = load(path);
-      player.removeAllListeners('playbackStatusUpdate');
-      player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
-        if (!didJustFinish && !error) return;
-        unload();
-        onEnd(error ? 'failed' : 'finished');
-      });
+      let hasStarted = false;
+      player.addListener(
+        'playbackStatusUpdate',
+        ({ playing, isBuffering, didJustFinish, error }) => {
+          const isOver = didJustFinish || Boolean(error);
+          // A call, the background or unplugged headphones.
+          const wasPaused = hasStarted && !playing && !isBuffering;
+          hasStarted ||= playing;
+          if (!isOver && !wasPaused) return;
+          pause();
+          unload();
+          onEnd(error ? 'failed' : 'stopped');
+        },
+      );
       player.play();
-    },
-
-    pause() {
-      wantedPath = null;
-      loaded?.player.pause();
     },
   };
 }

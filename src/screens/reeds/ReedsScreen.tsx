@@ -13,6 +13,7 @@ import { Caption } from '../../components/Text';
 import { IN_PLAY } from '../../helpers/breakIn';
 import type { ReedSort } from '../../helpers/ordering';
 import type { ReedSummary } from '../../helpers/reedSummary';
+import { PAGE_SIZE } from '../../queries/paging';
 import { api } from '../../store/api';
 import { useAppDispatch, useAppSelector, useWhileShown } from '../../store/hooks';
 import { filterChosen, sortChosen, type ReedFilter } from '../../store/reedList';
@@ -78,40 +79,42 @@ function Inventory(): ReactNode {
   const shown = useWhileShown();
   const query = api.useReedsInfiniteQuery({ statuses, sort }, shown);
   return (
-    <FlatList
-      data={query.data?.pages.flatMap(({ items }) => items)}
-      keyExtractor={({ reed }) => reed.id}
-      renderItem={({ item }) => <InventoryRow summary={item} />}
-      onEndReached={query.hasNextPage && !shown.skip ? () => void query.fetchNextPage() : null}
-      onEndReachedThreshold={0.3}
-      contentContainerStyle={[listStyle, styles.list]}
-      ListHeaderComponent={
-        <>
-          <Chips
-            compact
-            label="Show"
-            chips={FILTERS}
-            value={filter}
-            onChange={(value) => dispatch(filterChosen(value))}
-          />
-          <View style={[layout.wrap, styles.sort]}>
-            <Caption variant="label">Sort by</Caption>
-            <View style={layout.shrink}>
+    <Loaded query={query}>
+      {({ pages }) => (
+        <FlatList
+          data={pages.flatMap(({ items }) => items)}
+          keyExtractor={({ reed }) => reed.id}
+          renderItem={({ item }) => <InventoryRow summary={item} />}
+          initialNumToRender={PAGE_SIZE}
+          onEndReached={query.hasNextPage && !shown.skip ? () => void query.fetchNextPage() : null}
+          contentContainerStyle={[listStyle, styles.list]}
+          ListHeaderComponent={
+            <>
               <Chips
                 compact
-                label="Sort by"
-                chips={SORTS}
-                value={sort}
-                onChange={(value) => dispatch(sortChosen(value))}
+                label="Show"
+                chips={FILTERS}
+                value={filter}
+                onChange={(value) => dispatch(filterChosen(value))}
               />
-            </View>
-          </View>
-        </>
-      }
-      ListEmptyComponent={
-        <Loaded query={query}>{() => <EmptyState {...NOTHING_FOUND[filter]} />}</Loaded>
-      }
-    />
+              <View style={[layout.wrap, styles.sort]}>
+                <Caption variant="label">Sort by</Caption>
+                <View style={layout.shrink}>
+                  <Chips
+                    compact
+                    label="Sort by"
+                    chips={SORTS}
+                    value={sort}
+                    onChange={(value) => dispatch(sortChosen(value))}
+                  />
+                </View>
+              </View>
+            </>
+          }
+          ListEmptyComponent={<EmptyState {...NOTHING_FOUND[filter]} />}
+        />
+      )}
+    </Loaded>
   );
 }
 

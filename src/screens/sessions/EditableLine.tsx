@@ -18,4 +18,6 @@ export function EditableLine({ text, onPress }: { text: string; onPress: Action 
   );
 }
 
-const styles = StyleSheet.create({ line: { marginVertical: -SPACE.s, paddingVertical: SPACE.s } });
+const styles = StyleSheet.create({
+  line: { maxWidth: '100%', marginVertical: -SPACE.s, paddingVertical: SPACE.s },
+});

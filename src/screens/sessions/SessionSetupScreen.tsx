@@ -52,15 +52,16 @@ function Setup({ route, navigation, data }: Props & { data: SetupData }): ReactN
     route.params,
   );
 
+  const isReading = reedId !== null && chosen?.profile.reed.id !== reedId;
+
   async function start(): Promise<void> {
-    setHasTriedToStart(true);
-    if (!chosen || chosen.profile.reed.id !== reedId) return;
+    if (!reedId || !chosen) return setHasTriedToStart(true);
     const plan = { reedId, setId: rotation?.id ?? null, ...gearIdsOf(chosen.prefill.rig) };
     navigation.replace('LiveSession', { sessionId: await perform(startSession, plan) });
   }
 
   return (
-    <Screen header={HEADER} footer={<Button label="Start" onPress={start} />}>
+    <Screen header={HEADER} footer={<Button label="Start" disabled={isReading} onPress={start} />}>
       {data.rotations.length > 0 && (
         <Section title="Set">
           <Chips

@@ -19,7 +19,7 @@ export function Timeline({ session, notes, recordings }: SessionDetail): ReactNo
     ...notes.map(({ id, at, text }) => ({
       at,
       row: (
-        <View key={id} accessible style={rowStyle}>
+        <View key={id} accessible style={[rowStyle, { alignItems: 'baseline' }]}>
           {stamp(at)}
           <Text style={layout.fill}>{text}</Text>
         </View>

@@ -12,7 +12,6 @@ import { SortableList } from '../../components/SortableList';
 import { Caption } from '../../components/Text';
 import { idsOf, moved } from '../../helpers/collections';
 import { describeTarget } from '../../helpers/wording/reed';
-import { dotted } from '../../helpers/wording/text';
 import { useServices } from '../../providers/services';
 import { layout } from '../../theme';
 import { stepDraft, type StepDraft } from '../../types/drafts';
@@ -56,7 +55,7 @@ export function StepList({ steps, error, onChange, children }: Props): ReactNode
         content: (
           <Row
             title={`${index + 1}. ${step.title}`}
-            subtitle={dotted(describeTarget(step), step.instruction)}
+            subtitle={describeTarget(step)}
             onPress={() => edit(step, index)}
           />
         ),
