@@ -1,6 +1,7 @@
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'navigator'];
@@ -79,6 +80,12 @@ export default defineConfig(
       ],
     },
   },
+  // Playwright reads what a fixture depends on from the pattern of its first parameter.
+  {
+    files: ['test/browser/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  { files: ['dev/bench/*.js'], languageOptions: { globals: globals.browser } },
   layer('src'),
   layer('src/screens', above('navigation')),
   layer('src/components', above('screens', 'navigation')),
