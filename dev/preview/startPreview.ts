@@ -6,6 +6,7 @@ import frauncesSemiBold from '../../assets/fonts/Fraunces-SemiBold.ttf';
 import { replaceTables } from '../../src/operations/backup/restoreBackup';
 import { LOG_TABLES } from '../../src/types/records';
 import type { Services } from '../../src/types/services';
+import { createBaseline } from '../bench/baseline';
 import { sampleLog } from '../logs/sampleLog';
 import { createBrowserServices } from '../standIns/services';
 import { claimStorage, eraseIfAsked } from './storage';
@@ -25,7 +26,9 @@ export async function startPreview(): Promise<Services | null> {
 
   await eraseIfAsked();
   const services = createBrowserServices();
-  if (new URLSearchParams(location.search).has('sample') && (await isEmpty(services))) {
+  const options = new URLSearchParams(location.search);
+  if (options.has('baseline')) window.baseline = createBaseline(services);
+  if (options.has('sample') && (await isEmpty(services))) {
     await services.repository.transaction((db) => replaceTables(db, sampleLog(services.now())));
   }
   return services;

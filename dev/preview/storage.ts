@@ -1,6 +1,6 @@
 import { clear as clearFiles } from 'idb-keyval';
 
-const ERASE_FLAG = 'canebook.erase';
+export const ERASE_FLAG = 'canebook.erase';
 
 /** Long enough for the page that a reload replaces to let go. */
 const CLAIM_WAIT_MS = 2000;
