@@ -4,10 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
-import { ErrorBoundary } from './components/ErrorBoundary';
 import { Toasts } from './components/Toasts';
 import { Launch } from './navigation/Launch';
-import { OverlayProvider } from './providers/OverlayProvider';
 import { ServicesContext } from './providers/services';
 import { TapShieldProvider } from './providers/TapShieldProvider';
 import { TodayProvider } from './providers/TodayProvider';
@@ -24,11 +22,7 @@ export function App({ services }: { services: Services }): ReactNode {
         <IsDarkContext value={isDark}>
           <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
           <Surroundings>
-            <ErrorBoundary>
-              <OverlayProvider>
-                <Launch />
-              </OverlayProvider>
-            </ErrorBoundary>
+            <Launch />
             <Toasts />
           </Surroundings>
         </IsDarkContext>

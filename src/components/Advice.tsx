@@ -5,10 +5,15 @@ import { LinkButton } from './Button';
 import { Text } from './Text';
 import type { Action } from './Touchable';
 
+export interface AdviceAction {
+  text: string;
+  onPress: Action;
+}
+
 interface Props {
   title?: string;
   message: string;
-  action?: { text: string; onPress: Action } | null | false;
+  action?: AdviceAction | null | false;
 }
 
 /** A tinted card for something that the player should read, and what they can do about it. */

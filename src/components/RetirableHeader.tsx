@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { sentences } from '../helpers/wording/text';
 import { notify } from '../store/notices';
@@ -7,6 +6,7 @@ import { deletion, MenuButton } from './dialogs/MenuButton';
 import { useAsk } from './dialogs/useAsk';
 import { Header } from './Header';
 import type { Action } from './Touchable';
+import { useLeaveScreen } from './useLeaveScreen';
 
 interface Props {
   name: string;
@@ -21,7 +21,7 @@ interface Props {
 
 /** The actions on a reed or a piece of gear. Deleting always offers to retire instead. */
 export function RetirableHeader({ name, isRetired, deleteWarning, ...actions }: Props): ReactNode {
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const ask = useAsk();
 
   async function retire(): Promise<void> {
@@ -31,7 +31,7 @@ export function RetirableHeader({ name, isRetired, deleteWarning, ...actions }: 
 
   async function remove(): Promise<void> {
     await actions.onDelete();
-    navigation.goBack();
+    leaveScreen();
   }
 
   function confirmDeletion(): Promise<boolean> {

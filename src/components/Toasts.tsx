@@ -14,12 +14,13 @@ const CONFIG: ToastConfig = {
 };
 
 export function Toasts(): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Toast
       config={CONFIG}
       swipeable={false}
-      position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + FOOTER_CLEARANCE}
+      topOffset={top + SPACE.s}
+      bottomOffset={bottom + FOOTER_CLEARANCE}
     />
   );
 }

@@ -12,6 +12,10 @@ export class Refusal extends Error {
 
 export class MissingRecord extends Refusal {}
 
+export function isFieldError(error: unknown): error is Refusal & { field: string } {
+  return error instanceof Refusal && Boolean(error.field);
+}
+
 export function explain(error: unknown, otherwise: string): string {
   return error instanceof Refusal ? error.message : otherwise;
 }

@@ -1,5 +1,5 @@
 import type { ByKind, Gear, GearKind, KitItem } from '../types/gear';
-import type { InstrumentType } from '../types/instruments';
+import { SIZES, type InstrumentType } from '../types/instruments';
 import type { Session } from '../types/records';
 import { findById } from './collections';
 import { compareNames, compareTimes, trueFirst } from './ordering';
@@ -16,6 +16,10 @@ export function inUse<Item extends Gear>(items: readonly Item[]): Item[] {
 
 export function isSopranoClarinet({ type, size }: Fitting): boolean {
   return type === 'clarinet' && size !== null && SOPRANO_CLARINETS.includes(size);
+}
+
+export function hasValidSize({ type, size }: Fitting): boolean {
+  return size === null || SIZES[type].includes(size);
 }
 
 export function typesAgree(a: InstrumentType, b: InstrumentType): boolean {

@@ -43,13 +43,21 @@ function sortFigure(tally: RatingTally | undefined, sort: ReedSort): number {
   return tally.ratings >= RECENT ? tally.recentSum : MISSING;
 }
 
-export function sortReeds<Item extends { id: string; label: string }>(
+/** Returns the first `limit` reeds in `sort` order. */
+export function selectTopReeds<Item extends { id: string; label: string }>(
   reeds: readonly Item[],
   sort: ReedSort,
   tallies: ReadonlyMap<string, RatingTally>,
+  limit: number,
 ): Item[] {
-  return reeds
+  const scored = reeds
     .map((reed) => ({ reed, figure: sortFigure(tallies.get(reed.id), sort) }))
+    .sort((a, b) => b.figure - a.figure);
+  // Collation dominates the cost, so it runs only on reeds that can rank within `limit`.
+  const threshold = scored[limit - 1]?.figure ?? MISSING;
+  return scored
+    .filter(({ figure }) => figure >= threshold)
     .sort((a, b) => b.figure - a.figure || compareNames(a.reed.label, b.reed.label))
+    .slice(0, limit)
     .map(({ reed }) => reed);
 }

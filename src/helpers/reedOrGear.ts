@@ -1,6 +1,7 @@
-import { GEAR_LINKS, type GearKind } from '../types/gear';
+import { GEAR_LINKS, type GearKind, type GearUsage } from '../types/gear';
 import type { RatedSession } from '../types/records';
 import { distinct } from './collections';
+import { compareAverages } from './ordering';
 import { figuresOf, RECENT, tallyOf } from './ratings';
 
 type Rated = Pick<RatedSession, 'rating' | 'instrumentId' | 'mouthpieceId'>;
@@ -27,15 +28,27 @@ const CLEAR_FALL = 1.5;
 
 /** Says what lies behind a reed's badge, or what hides one. Null when gear cannot be the cause. */
 export function reedOrGear(oldestFirst: readonly Rated[]): Cause | null {
-  const kind = (['mouthpiece', 'instrument'] as const).find(
-    (candidate) => piecesOf(playsOn(candidate, oldestFirst)).length >= 2,
-  );
+  const kind = findVaryingGearKind(oldestFirst);
   if (!kind) return null;
 
   const plays = playsOn(kind, oldestFirst);
   const finding = judge(plays);
   const recentPieceIds = plays.slice(-RECENT).map((play) => play.pieceId);
   return finding && { ...finding, kind, recentPieceIds };
+}
+
+/** The gear kind with two or more distinct ids in `sessions`. 'mouthpiece' takes precedence. */
+export function findVaryingGearKind(sessions: readonly Rated[]): GearKind | undefined {
+  return (['mouthpiece', 'instrument'] as const).find(
+    (kind) => piecesOf(playsOn(kind, sessions)).length >= 2,
+  );
+}
+
+/** The non-retired item of `pieces` with the highest average rating. */
+export function findBestRatedGear(pieces: readonly GearUsage[]): GearUsage | undefined {
+  return pieces
+    .filter(({ gear, usage }) => !gear.retiredAt && usage.ratings > 0)
+    .sort((a, b) => compareAverages(a.usage, b.usage))[0];
 }
 
 function judge(plays: readonly Play[]): Finding | null {

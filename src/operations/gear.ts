@@ -1,8 +1,8 @@
 import { checked, Refusal } from '../helpers/errors';
+import { hasValidSize } from '../helpers/gearFit';
 import { getGear, playedOn } from '../queries/gear';
 import { gearDraft, type GearDraft } from '../types/drafts';
 import { GEAR_LINKS, type Gear, type GearKind, type GearRef } from '../types/gear';
-import { SIZES } from '../types/instruments';
 import { ENDED } from '../types/repository';
 import type { Services } from '../types/services';
 import { requireNotPlaying } from './guards';
@@ -15,7 +15,7 @@ export function saveGear(
 ): Promise<Gear> {
   return repository.transaction(async (db) => {
     const { type, ...fields } = checked(gearDraft, draft);
-    if (fields.size && !SIZES[type].includes(fields.size)) {
+    if (!hasValidSize({ type, size: fields.size })) {
       throw new Refusal('Choose one of the listed sizes', 'size');
     }
     const stored = id ? await getGear(db, { kind, id }) : null;

@@ -3,6 +3,7 @@ import { bestEffort } from '../helpers/errors';
 import { RUNNING } from '../types/repository';
 import type { Services } from '../types/services';
 import { deleteLoose } from './audioFiles';
+import { recoverPendingTakes } from './recordings';
 
 /** The session that the player was in the middle of when the app last stopped. */
 export interface Unfinished {
@@ -10,21 +11,23 @@ export interface Unfinished {
   needs: 'ending' | 'rating';
 }
 
+/** Must run only once per process: it deletes temporary files, including those in use. */
 export async function launch(services: Services): Promise<Unfinished | null> {
   await clearLeftovers(services);
-  return services.repository.transaction(async (db) => {
-    const [running] = await db.sessions.list({ where: RUNNING });
-    const [unrated] = await db.pendingRatings.list();
-    // A missed rating is offered once.
-    if (unrated) await db.pendingRatings.delete({});
+  const { repository } = services;
+  const [running] = await repository.read((db) => db.sessions.list({ where: RUNNING }));
+  if (running) return { sessionId: running.id, needs: 'ending' };
 
-    if (running) return { sessionId: running.id, needs: 'ending' };
-    return unrated ? { sessionId: unrated.id, needs: 'rating' } : null;
-  });
+  const [unrated] = await repository.read((db) => db.pendingRatings.list());
+  if (!unrated) return null;
+  // Deleted so that the rating is offered once. Best effort, so that a full disk cannot block launch.
+  await bestEffort(repository.transaction((db) => db.pendingRatings.delete({})));
+  return { sessionId: unrated.id, needs: 'rating' };
 }
 
 async function clearLeftovers(services: Services): Promise<void> {
   const { repository, files, audio } = services;
+  await bestEffort(recoverPendingTakes(services));
   await deleteLoose(services, idsOf(await repository.read((db) => db.looseAudio.list())));
   await bestEffort(files.remove(files.scratchFolder));
   await bestEffort(audio.discardUnfinished());

@@ -1,7 +1,8 @@
 import { bestEffort, Refusal } from '../helpers/errors';
 import { createQueue } from '../helpers/queue';
 import type { Services } from '../types/services';
-import { saveTake, type FinishedTake } from './recordings';
+import type { PendingTake } from '../types/tables';
+import { createPendingTake, saveTake, type FinishedTake } from './recordings';
 
 const CAP_MS = 10 * 60 * 1000;
 const SPACE_CHECK_MS = 2000;
@@ -13,7 +14,7 @@ export type StopReason = 'asked' | 'cap' | 'storage' | 'interrupted';
 
 export type RecorderState =
   | { phase: 'idle' | 'denied' }
-  | { phase: 'recording'; sessionId: string; startedAt: string }
+  | { phase: 'recording'; take: PendingTake }
   | { phase: 'unsaved'; take: FinishedTake };
 
 /** How a take ended: saved after stopping for some reason, held for another try, or lost. */
@@ -29,7 +30,7 @@ export function createRecorder(
   services: Services,
   onChange: (state: RecorderState, outcome?: TakeOutcome) => void,
 ): Recorder {
-  const { audio, files, system, now, newId } = services;
+  const { audio, files, system } = services;
   // Starts and stops take turns, so however many reasons to stop arrive, one take makes one row.
   const inTurn = createQueue();
   let state: RecorderState = { phase: 'idle' };
@@ -66,6 +67,7 @@ export function createRecorder(
     if (!(await audio.requestPermission())) return enter({ phase: 'denied' });
     if (await isStorageFull()) throw new Refusal('Storage is full. Free some space to record.');
 
+    const take = await createPendingTake(services, sessionId);
     audio.pause();
     await audio
       .start(() => void stop('interrupted'))
@@ -73,29 +75,28 @@ export function createRecorder(
         throw new Refusal('Recording could not start. Another app may be using the microphone.');
       });
     stopWatching = watch();
-    enter({ phase: 'recording', sessionId, startedAt: now().toISOString() });
+    enter({ phase: 'recording', take });
   }
 
   async function finish(reason: StopReason): Promise<void> {
     if (state.phase === 'unsaved') return file(state.take, 'asked');
     if (state.phase !== 'recording') return enter({ phase: 'idle' });
 
-    const { sessionId, startedAt } = state;
+    const pending = state.take;
     stopWatching?.();
     const take = await audio.stop().catch(() => null);
     if (!take) return enter({ phase: 'idle' }, 'lost');
     // The recorder does not say why it broke off, but the disk does.
     const ranOut = reason === 'interrupted' && (await isStorageFull());
-    return file({ ...take, id: newId(), sessionId, startedAt }, ranOut ? 'storage' : reason);
+    return file({ ...pending, ...take }, ranOut ? 'storage' : reason);
   }
 
   async function file(take: FinishedTake, reason: StopReason): Promise<void> {
     try {
-      await saveTake(services, take);
-      enter({ phase: 'idle' }, reason);
-    } catch (error) {
-      if (error instanceof Refusal) enter({ phase: 'idle' });
-      else enter({ phase: 'unsaved', take }, 'unsaved');
+      const isSaved = await saveTake(services, take);
+      enter({ phase: 'idle' }, isSaved ? reason : 'lost');
+    } catch {
+      enter({ phase: 'unsaved', take }, 'unsaved');
     }
   }
 

@@ -57,6 +57,7 @@ export function endSession(
     const ended: Session = { ...session, ...ending, state: 'ended' };
     await db.sessions.save([ended]);
     if (unaddedNote.trim()) await db.sessionNotes.save([newNote(services, ended, unaddedNote)]);
+    await db.pendingRatings.delete({});
     await db.pendingRatings.save([{ id: sessionId }]);
     return ended;
   });
@@ -101,6 +102,7 @@ export function correctSession(
     const breakInStepCompleted = isOtherReed ? null : session.breakInStepCompleted;
     await db.sessions.save([{ ...session, ...changes, breakInStepCompleted }]);
     await db.recordings.update({ sessionId }, { reedId: changes.reedId });
+    if (changes.rating !== null) await db.pendingRatings.delete({ id: sessionId });
   });
 }
 

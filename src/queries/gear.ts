@@ -2,14 +2,9 @@ import { findById, idsOf } from '../helpers/collections';
 import { found } from '../helpers/errors';
 import { compareNames, compareRanks } from '../helpers/ordering';
 import { GEAR_LINKS } from '../types/gear';
-import type { ByKind, Gear, GearKind, GearRef, Kit, KitItem } from '../types/gear';
+import type { ByKind, Gear, GearKind, GearRef, GearUsage, Kit, KitItem } from '../types/gear';
 import type { Session } from '../types/records';
-import { NOT_NULL, type Reader, type Usage, type Where } from '../types/repository';
-
-export interface GearUsage {
-  gear: Gear;
-  usage: Usage;
-}
+import { NOT_NULL, type Reader, type Where } from '../types/repository';
 
 export async function listGear(db: Reader, kind: GearKind): Promise<Gear[]> {
   const rows =

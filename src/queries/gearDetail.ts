@@ -2,10 +2,10 @@ import { sum } from '../helpers/collections';
 import { compare, pairUp, type Comparison } from '../helpers/gearComparison';
 import { typesAgree } from '../helpers/gearFit';
 import { compareNames, compareRanks, trueFirst } from '../helpers/ordering';
-import { GEAR_LINKS, type Gear, type GearRef } from '../types/gear';
+import { GEAR_LINKS, type Gear, type GearRef, type GearUsage } from '../types/gear';
 import type { Reed } from '../types/records';
 import { ENDED, SESSION_ORDER, type Reader, type Usage, type Where } from '../types/repository';
-import { getGear, listGear, playedOn, rankGear, type GearUsage } from './gear';
+import { getGear, listGear, playedOn, rankGear } from './gear';
 
 export interface ReedUsage {
   reed: Pick<Reed, 'id' | 'label' | 'status'>;

@@ -1,14 +1,14 @@
 import type { CurrentStep } from '../helpers/breakIn';
 import { idsOf, sum } from '../helpers/collections';
 import { rigOf, type Rig } from '../helpers/gearFit';
-import { compareAverages } from '../helpers/ordering';
 import { isRated } from '../helpers/ratings';
+import { findBestRatedGear } from '../helpers/reedOrGear';
 import { summarizeReed, type ReedSummary } from '../helpers/reedSummary';
-import type { ByKind, Gear } from '../types/gear';
+import type { ByKind, Gear, GearUsage } from '../types/gear';
 import type { RatedSession, Recording } from '../types/records';
 import { ENDED, SESSION_ORDER, type Reader } from '../types/repository';
 import { readCurrentStep } from './cycles';
-import { forEachKind, listAllGear, rankGear, type GearUsage } from './gear';
+import { forEachKind, listAllGear, rankGear } from './gear';
 import { getReed } from './reeds';
 
 export interface ReedProfile extends ReedSummary {
@@ -49,7 +49,7 @@ export async function readReedDetail(db: Reader, reedId: string): Promise<ReedDe
 
   const recordings = await db.recordings.list({
     where: { reedId },
-    orderBy: ['createdAt', 'id'],
+    orderBy: ['createdAt'],
     descending: true,
   });
   const recorded = await db.sessions.list({
@@ -66,17 +66,11 @@ export async function readReedDetail(db: Reader, reedId: string): Promise<ReedDe
     noteCount: await db.sessionNotes.count({ sessionId: profile.sessionIds }),
     step: await readCurrentStep(db, reed),
     cycleName: cycle?.name ?? null,
-    checkOn: needsCheck ? (bestPiece(byGear[cause.kind])?.gear ?? null) : null,
+    checkOn: needsCheck ? (findBestRatedGear(byGear[cause.kind])?.gear ?? null) : null,
     recordings: recordings.flatMap((recording) =>
       recorded
         .filter((session) => session.id === recording.sessionId)
         .map((session) => ({ recording, rig: rigOf(reed.instrumentType, session, gear) })),
     ),
   };
-}
-
-export function bestPiece(pieces: readonly GearUsage[]): GearUsage | undefined {
-  return pieces
-    .filter(({ gear, usage }) => !gear.retiredAt && usage.ratings > 0)
-    .sort((a, b) => compareAverages(a.usage, b.usage))[0];
 }

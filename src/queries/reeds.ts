@@ -2,7 +2,7 @@ import { IN_PLAY } from '../helpers/breakIn';
 import { distinct, findById, groupBy, idsOf } from '../helpers/collections';
 import { found } from '../helpers/errors';
 import { inUse } from '../helpers/gearFit';
-import { compareNames, sortReeds, type ReedSort } from '../helpers/ordering';
+import { compareNames, selectTopReeds, type ReedSort } from '../helpers/ordering';
 import { RECENT } from '../helpers/ratings';
 import { summarizeReed, type ReedSummary } from '../helpers/reedSummary';
 import type { Kit } from '../types/gear';
@@ -11,7 +11,7 @@ import type { Reed, ReedStatus, Session } from '../types/records';
 import { ENDED, SESSION_ORDER, type Reader } from '../types/repository';
 import { listCycles, type Cycle } from './cycles';
 import { readKit } from './gear';
-import { pageOf, type Page } from './paging';
+import type { Page } from './paging';
 
 const PLAY_COLUMNS = [
   'reedId',
@@ -28,6 +28,7 @@ type Play = Pick<Session, (typeof PLAY_COLUMNS)[number]>;
 export interface ReedListing {
   statuses: readonly ReedStatus[];
   sort: ReedSort;
+  limit: number;
 }
 
 export interface ReedFormData {
@@ -76,16 +77,15 @@ export function summarizeReeds(reeds: readonly Reed[], plays: readonly Play[]): 
 /** Sorts on labels and tallies alone, and reads sessions only for the reeds on the page. */
 export async function readReedPage(
   db: Reader,
-  { statuses, sort }: ReedListing,
-  offset: number,
+  { statuses, sort, limit }: ReedListing,
 ): Promise<Page<ReedSummary>> {
   const all = await db.reeds.listColumns(['id', 'label'], { where: { status: statuses } });
   const tallies = await db.sums.tallyByReed(sort === 'name' ? [] : idsOf(all), RECENT);
-  const { items, next } = pageOf(sortReeds(all, sort, tallies).slice(offset), offset);
+  const items = selectTopReeds(all, sort, tallies, limit);
 
   const rows = await db.reeds.list({ where: { id: idsOf(items) } });
   const reeds = items.flatMap(({ id }) => findById(rows, id) ?? []);
-  return { items: summarizeReeds(reeds, await listPlays(db, reeds)), next };
+  return { items: summarizeReeds(reeds, await listPlays(db, reeds)), hasMore: all.length > limit };
 }
 
 export async function readReedForm(db: Reader, reedId: string | null): Promise<ReedFormData> {

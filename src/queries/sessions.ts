@@ -6,15 +6,15 @@ import type { Recording, Reed, Session, SessionNote } from '../types/records';
 import { ENDED, RUNNING, SESSION_ORDER, type Reader, type SessionLink } from '../types/repository';
 import { readCurrentStep } from './cycles';
 import { listAllGear } from './gear';
-import { PAGE_SIZE, pageOf, type Page } from './paging';
+import type { Page } from './paging';
 import { getReed } from './reeds';
 
-export interface RunningSession {
+interface SessionOnReed {
   session: Session;
   reed: Reed;
 }
 
-export interface HistoryEntry extends RunningSession {
+export interface HistoryEntry extends SessionOnReed {
   rig: Rig;
 }
 
@@ -35,7 +35,7 @@ export async function getSession(db: Reader, sessionId: string): Promise<Session
   return found(await db.sessions.get(sessionId), 'session');
 }
 
-export async function readRunningSession(db: Reader): Promise<RunningSession | null> {
+export async function readRunningSession(db: Reader): Promise<SessionOnReed | null> {
   const [session] = await db.sessions.list({ where: RUNNING });
   return session ? { session, reed: await getReed(db, session.reedId) } : null;
 }
@@ -50,28 +50,26 @@ export async function readSessionDetail(db: Reader, sessionId: string): Promise<
     rig: rigOf(reed.instrumentType, session, await listAllGear(db)),
     setName: set?.name ?? null,
     step: await readCurrentStep(db, reed),
-    notes: await db.sessionNotes.list({ where: { sessionId }, orderBy: ['at', 'id'] }),
-    recordings: await db.recordings.list({ where: { sessionId }, orderBy: ['createdAt', 'id'] }),
+    notes: await db.sessionNotes.list({ where: { sessionId }, orderBy: ['at'] }),
+    recordings: await db.recordings.list({ where: { sessionId }, orderBy: ['createdAt'] }),
   };
 }
 
 export async function readHistoryPage(
   db: Reader,
-  { link, id }: HistoryOwner,
-  offset: number,
+  { link, id, limit }: HistoryOwner & { limit: number },
 ): Promise<Page<HistoryEntry>> {
   const sessions = await db.sessions.list({
     where: { [link]: id, ...ENDED },
     orderBy: SESSION_ORDER,
     descending: true,
-    limit: PAGE_SIZE + 1,
-    offset,
+    limit: limit + 1,
   });
   const reeds = await db.reeds.list({ where: { id: sessions.map(({ reedId }) => reedId) } });
   const gear = await listAllGear(db);
-  const entries = sessions.map((session) => {
+  const items = sessions.slice(0, limit).map((session) => {
     const reed = found(findById(reeds, session.reedId), 'reed');
     return { session, reed, rig: rigOf(reed.instrumentType, session, gear) };
   });
-  return pageOf(entries, offset);
+  return { items, hasMore: sessions.length > limit };
 }

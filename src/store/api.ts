@@ -7,7 +7,6 @@ import { readKit } from '../queries/gear';
 import { readSideBySide } from '../queries/gearComparison';
 import { readFillIn, readGearDetail } from '../queries/gearDetail';
 import { readGearShelf } from '../queries/gearShelf';
-import type { Page } from '../queries/paging';
 import { readReedDetail, readReedProfile } from '../queries/reedDetail';
 import { hasReeds, readReedForm, readReedPage } from '../queries/reeds';
 import { listReedsOutside, readLineup, readRotation, readSetup } from '../queries/rotations';
@@ -54,21 +53,8 @@ export const api = createApi({
         repository.read((db) => query(db, arg)),
       );
 
-    const inPages = <Item, Arg>(
-      query: (db: Reader, arg: Arg, offset: number) => Promise<Page<Item>>,
-    ) =>
-      build.infiniteQuery<Page<Item>, Arg, number>({
-        providesTags: [LOG_TAG],
-        infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.next },
-        queryFn: ({ queryArg, pageParam }, { extra }) =>
-          attempt(extra, ({ repository }) =>
-            repository.read((db) => query(db, queryArg, pageParam)),
-          ),
-      });
-
     return {
       launch: build.query<Unfinished | null, void>({
-        keepUnusedDataFor: 0,
         queryFn: (_, { extra }) => attempt(extra, launch),
       }),
       hasAudio: fromServices(({ files }, name: string) => files.exists(audioPath(files, name))),
@@ -78,7 +64,7 @@ export const api = createApi({
       reedsOutside: fromLog(listReedsOutside),
 
       hasReeds: fromLog(hasReeds),
-      reeds: inPages(readReedPage),
+      reeds: fromLog(readReedPage),
       reedForm: fromLog(readReedForm),
       reedProfile: fromLog(readReedProfile),
       reedDetail: fromLog(readReedDetail),
@@ -86,7 +72,7 @@ export const api = createApi({
       setup: fromLog(readSetup),
       runningSession: fromLog(readRunningSession),
       session: fromLog(readSessionDetail),
-      history: inPages(readHistoryPage),
+      history: fromLog(readHistoryPage),
 
       kit: fromLog(readKit),
       gearShelf: fromLog(readGearShelf),

@@ -1,4 +1,5 @@
 import type { Records } from './records';
+import type { Usage } from './repository';
 
 export const GEAR_KINDS = ['instrument', 'mouthpiece'] as const;
 
@@ -16,6 +17,11 @@ export interface KitItem extends Gear {
   lastPlayedAt: string | null;
   /** For an instrument, the mouthpiece that it was last played with. */
   lastMouthpieceId: string | null;
+}
+
+export interface GearUsage {
+  gear: Gear;
+  usage: Usage;
 }
 
 export type Kit = ByKind<KitItem[]>;

@@ -10,6 +10,7 @@ export type Where<Row> = {
 
 export interface Selection<Row> {
   where?: Where<Row>;
+  /** Rows that tie are ordered by when they were first saved. */
   orderBy?: readonly (keyof Row & string)[];
   descending?: boolean;
   limit?: number;

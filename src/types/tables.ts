@@ -1,16 +1,35 @@
-import { LOG_TABLES, type LogTable, type Records } from './records';
+import { LOG_TABLES, RECORD_SCHEMAS, type LogTable, type Records } from './records';
 
-/** The player's records, and two tables of unfinished business that stay out of backups. */
+export interface PendingTake {
+  id: string;
+  sessionId: string;
+  startedAt: string;
+}
+
+/** The player's records, and three tables of unfinished business that stay out of backups. */
 export interface Rows extends Records {
   /** Sessions that have ended but are still to be offered a rating, by session id. */
   pendingRatings: { id: string };
+  /** Takes that have started but are not recordings yet. */
+  pendingTakes: PendingTake;
   /** Audio files that no recording owns and that are safe to delete, by file name. */
   looseAudio: { id: string };
 }
 
 export type TableName = keyof Rows;
 
-export const TABLE_NAMES: TableName[] = [...LOG_TABLES, 'pendingRatings', 'looseAudio'];
+export const TABLE_NAMES: TableName[] = [
+  ...LOG_TABLES,
+  'pendingRatings',
+  'pendingTakes',
+  'looseAudio',
+];
+
+export function columnsOf(table: TableName): string[] {
+  if (table === 'pendingRatings' || table === 'looseAudio') return ['id'];
+  if (table === 'pendingTakes') return ['id', 'sessionId', 'startedAt'];
+  return Object.keys(RECORD_SCHEMAS[table].shape);
+}
 
 export function keyColumns(table: TableName): string[] {
   return table === 'rotationMembers' ? ['setId', 'reedId'] : ['id'];

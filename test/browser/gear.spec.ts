@@ -235,7 +235,24 @@ test('5,000 sessions on one instrument are added up whole, and listed in pages',
   await player.open('Gear', 'R13');
   await player.seesFigure('Sessions: 5,000');
   await player.seesFigure('Played: 2,500 h');
-  await expect(player.control(/rated 7$/)).toHaveCount(12);
+  await expect(player.control(/rated 7$/)).toHaveCount(8);
   await player.tap('Show earlier sessions');
-  await expect(player.control(/rated 7$/)).toHaveCount(24);
+  await expect(player.control(/rated 7$/)).toHaveCount(32);
+});
+
+test('a history keeps its loaded pages after a session is edited', async ({ player, given }) => {
+  given.ratings(given.reed('A'), Array(40).fill(7), { instrumentId: given.instrument('R13').id });
+  await player.restore(given);
+  await player.open('Gear', 'R13');
+  await player.tap('Show earlier sessions');
+  await expect(player.control(/rated 7$/)).toHaveCount(32);
+
+  await player
+    .control(/rated 7$/)
+    .last()
+    .click();
+  await player.taps('Edit', 'Clear rating', 'Save');
+  await player.seesFigure('Rating: none yet');
+  await player.tap('Back');
+  await expect(player.control(/rated 7$/)).toHaveCount(31);
 });

@@ -1,10 +1,9 @@
-import fs from 'react-native-fs';
 import { Platform } from 'react-native';
 import { fileNameOf } from '../../src/helpers/paths';
 import { exportBackup } from '../../src/operations/backup/exportBackup';
 import { restoreBackup } from '../../src/operations/backup/restoreBackup';
 import { createDeviceServices } from '../../src/providers/device';
-import { useFreshFolders } from '../native/fileSystem';
+import { File, useFreshFolders } from '../native/fileSystem';
 import { sheets } from '../native/systemSheets';
 import { fixture } from '../support/fixtures';
 import { logOf } from '../support/player';
@@ -25,8 +24,8 @@ beforeEach(() => {
 });
 
 test('a backup goes in from a content:// address, out by the share sheet, and in on a new phone', async () => {
-  const readFile = jest.spyOn(fs, 'readFile');
-  const writeFile = jest.spyOn(fs, 'writeFile');
+  const readFile = jest.spyOn(File.prototype, 'text');
+  const writeFile = jest.spyOn(File.prototype, 'write');
   await restore();
   const log = await logOf(device);
   await device.documents.share(await exportBackup(device, onProgress));
@@ -39,8 +38,8 @@ test('a backup goes in from a content:// address, out by the share sheet, and in
   expect(await device.files.list(device.files.audioFolder)).toEqual(
     log.recordings.map(({ fileName }) => ({ name: fileName, bytes: 7128 })),
   );
-  const throughJavaScript = [...readFile.mock.calls, ...writeFile.mock.calls].map(([path]) =>
-    fileNameOf(path),
+  const throughJavaScript = [...readFile.mock.contexts, ...writeFile.mock.contexts].map(
+    ({ path }) => fileNameOf(path),
   );
   expect(new Set(throughJavaScript)).toEqual(new Set(['data.json']));
 });

@@ -13,6 +13,10 @@ export const hardware = { granted: true, mode: {}, recorder: null, players: [] }
 
 export const requestRecordingPermissionsAsync = async () => ({ granted: hardware.granted });
 
+export async function setIsAudioActiveAsync(isActive) {
+  hardware.isPlaybackBlocked = !isActive && Platform.OS === 'android';
+}
+
 export async function setAudioModeAsync(mode) {
   if (mode.allowsRecording && !mode.playsInSilentMode) throw new Error('Impossible audio mode');
   hardware.mode = mode;
@@ -88,7 +92,7 @@ class AudioPlayer extends SharedObject {
 
   play() {
     this.requireAlive();
-    this.playing = true;
+    this.playing = !hardware.isPlaybackBlocked;
     this.emit('playbackStatusUpdate', { playing: true });
   }
 

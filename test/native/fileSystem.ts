@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
+import { fileURLToPath } from 'node:url';
 
 // react-native-fs over a real folder, whose name needs percent-encoding in a URL.
 const root = `${tmpdir()}/canebook 100% é ${process.pid}`;
@@ -21,6 +22,21 @@ const unlink = async (path) => fs.rmSync(native(path), { recursive: true });
 const copyFile = async (from, to) =>
   fs.copyFileSync(native(from), native(to), fs.constants.COPYFILE_EXCL);
 
+/** expo-file-system's File, which takes an encoded URL. */
+export class File {
+  constructor(url) {
+    this.path = fileURLToPath(url);
+  }
+
+  async text() {
+    return fs.readFileSync(this.path, 'utf8');
+  }
+
+  write(text) {
+    fs.writeFileSync(this.path, text);
+  }
+}
+
 export default {
   DocumentDirectoryPath,
   CachesDirectoryPath,
@@ -29,8 +45,6 @@ export default {
   copyFile,
   moveFile: (from, to) => copyFile(from, to).then(() => unlink(from)),
   exists: async (path) => fs.existsSync(native(path)),
-  readFile: async (path, encoding) => fs.readFileSync(native(path), encoding),
-  writeFile: async (path, text, encoding) => fs.writeFileSync(native(path), text, encoding),
   getFSInfo: async () => ({ totalSpace: 64e9, freeSpace: 8e9 }),
   readDir: async (folder) =>
     fs.readdirSync(native(folder)).map((name) => {

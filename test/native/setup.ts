@@ -2,6 +2,7 @@
 
 jest.mock('expo-audio', () => jest.requireActual('./expoAudio'));
 jest.mock('expo-sqlite', () => jest.requireActual('./expoSqlite'));
+jest.mock('expo-file-system', () => jest.requireActual('./fileSystem'));
 jest.mock('react-native-fs', () => jest.requireActual('./fileSystem'));
 jest.mock('react-native-zip-archive', () => jest.requireActual('./zipArchive'));
 jest.mock('react-native-share', () => jest.requireActual('./systemSheets').Share);

@@ -1,3 +1,4 @@
+import { launch } from '../../src/operations/launch';
 import { createRecorder } from '../../src/operations/recorder';
 import { createPhone } from '../support/phone';
 import { addReed, logWithAudio, start } from '../support/player';
@@ -83,6 +84,16 @@ test('a take that the device loses makes no row, and does not fail the stop', as
   phone.audio.failsOnStop = true;
   await recorder.stop();
   expect([outcomes, await recordings()]).toEqual([['lost'], []]);
+});
+
+test('a finished take whose insert failed is recovered at the next launch', async () => {
+  await recorder.start(sessionId);
+  await wait(42);
+  jest.spyOn(phone.repository, 'transaction').mockRejectedValueOnce(new Error('disk is full'));
+  await recorder.stop();
+  expect(await recordings()).toEqual([]);
+  await launch(phone);
+  expect(await recordings()).toMatchObject([{ durationSec: 42, audio: expect.any(Uint8Array) }]);
 });
 
 test('a take that cannot be filed is held, and saved by the next try', async () => {

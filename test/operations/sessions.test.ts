@@ -9,8 +9,9 @@ import {
   endSession,
   rateSession,
 } from '../../src/operations/sessions';
+import { readSessionDetail } from '../../src/queries/sessions';
 import { createPhone } from '../support/phone';
-import { addGear, addReed, logOf, play, record, start } from '../support/player';
+import { addGear, addReed, logOf, play, read, record, start } from '../support/player';
 
 let phone, reedId, mouthpiece, sessionId;
 
@@ -61,6 +62,14 @@ test('launch resumes a running session, and offers a missed rating once', async 
   await endSession(phone, sessionId);
   expect(await launch(phone)).toEqual({ sessionId, needs: 'rating' });
   expect(await launch(phone)).toBeNull();
+});
+
+test('notes added after the end stay in the order in which they were written', async () => {
+  const texts = ['One', 'Two', 'Three', 'Four', 'Five'];
+  await endSession(phone, sessionId);
+  for (const text of texts) await addNote(phone, sessionId, text);
+  const { notes } = await read(phone, readSessionDetail, sessionId);
+  expect(notes.map(({ text }) => text)).toEqual(texts);
 });
 
 test('a new length moves the end and the closing note, and no other time', async () => {

@@ -1,5 +1,5 @@
 import { compare } from '../../src/helpers/gearComparison';
-import { compareRanks, sortReeds } from '../../src/helpers/ordering';
+import { compareRanks, selectTopReeds } from '../../src/helpers/ordering';
 import { figuresOf, oneDecimal, tallyOf } from '../../src/helpers/ratings';
 import { reedOrGear } from '../../src/helpers/reedOrGear';
 import { jsonFixture } from '../support/fixtures';
@@ -55,7 +55,10 @@ test.each([
     ['Reed 9', tally(10, 6, 6, 6)],
   ]);
   const reeds = [...tallies.keys(), 'reed 2'].map((label) => ({ id: label, label }));
-  expect(sortReeds(reeds, sort, tallies).map(({ label }) => label)).toEqual(order);
+  for (const limit of [1, 3, 9]) {
+    const labels = selectTopReeds(reeds, sort, tallies, limit).map(({ label }) => label);
+    expect(labels).toEqual(order.slice(0, limit));
+  }
 });
 
 test('an average of under three ratings is listed after the ranked ones', () => {

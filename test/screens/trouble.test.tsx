@@ -41,9 +41,12 @@ async function openLiveSession() {
 }
 
 test('a log that will not open gets an error screen, and Retry opens it', async () => {
-  jest.spyOn(phone.repository, 'read').mockRejectedValueOnce(new Error('disk I/O error'));
+  const readSpy = jest
+    .spyOn(phone.repository, 'read')
+    .mockRejectedValue(new Error('disk I/O error'));
   await open();
   await expectText('Your log could not be opened');
+  readSpy.mockRestore();
   await tap('Retry');
   await expectText('No rotation sets yet');
 });
@@ -59,8 +62,10 @@ test('a rendering error shows a recovery screen that leads back in', async () =>
   await tap(/^Purchase date/);
   await expectText('Something went wrong');
   silenced.mockRestore();
+  const discard = jest.spyOn(phone.audio, 'discardUnfinished');
   await tap('Reopen Canebook');
   await expectText('No rotation sets yet');
+  expect(discard).not.toHaveBeenCalled();
 });
 
 test('a failed save says so, keeps what was entered, and works the second time', async () => {
@@ -77,6 +82,31 @@ test('a failed save says so, keeps what was entered, and works the second time',
   expect(await logOf(phone)).toMatchObject({
     sessions: [{ rating: 7 }],
     sessionNotes: [{ text: 'Worth keeping' }],
+  });
+});
+
+describe('on slow storage', () => {
+  beforeEach(async () => {
+    await openLiveSession();
+    const { transaction } = phone.repository;
+    phone.repository.transaction = (work) =>
+      new Promise((resolve) => setTimeout(resolve, 900)).then(() => transaction(work));
+  });
+
+  test('Skip rating, tapped while Save is pending, does nothing', async () => {
+    await tap('End');
+    await tap('7', 'radio');
+    await tap('Save');
+    await tap('Skip rating');
+    await settle(3000);
+    expect((await logOf(phone)).sessions).toMatchObject([{ rating: 7 }]);
+  });
+
+  test('minimising while End is pending stays on Home', async () => {
+    await tap('End');
+    await tap('Minimise');
+    await settle(3000);
+    await expectText('No rotation sets yet');
   });
 });
 

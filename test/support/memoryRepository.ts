@@ -44,9 +44,8 @@ function select(rows, { where, orderBy = [], descending, limit = Infinity, offse
     if (!column) return 0;
     return a[column] === null || (b[column] !== null && a[column] < b[column]) ? -1 : 1;
   }
-  return rows
-    .filter((row) => matches(row, where))
-    .sort((a, b) => (descending ? compare(b, a) : compare(a, b)))
+  const sorted = rows.filter((row) => matches(row, where)).sort(compare);
+  return (descending ? sorted.reverse() : sorted)
     .slice(offset, offset + limit)
     .map((row) => ({ ...row }));
 }

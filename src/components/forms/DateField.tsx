@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { formatDate, plainDateOf } from '../../helpers/wording/time';
 import { useServices } from '../../providers/services';
 import { useToday } from '../../providers/TodayProvider';
@@ -17,6 +18,11 @@ export function DateField({ label, value, onChange }: Props): ReactNode {
   const { DatePicker } = useServices();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
+
+  function togglePicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
 
   function settle(date: string | null): void {
     setIsOpen(false);
@@ -38,7 +44,7 @@ export function DateField({ label, value, onChange }: Props): ReactNode {
         <PickerRow
           field={label}
           value={value ? formatDate(value, today) : 'Not set'}
-          onPress={() => setIsOpen(!isOpen)}
+          onPress={togglePicker}
         />
       </RowCard>
       {isOpen && (

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -7,7 +8,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { Refusal } from '../../helpers/errors';
+import { isFieldError } from '../../helpers/errors';
 
 /** Options for `setValue`, so that a choice made by tapping counts as a change, as typing does. */
 export const EDITED = { shouldDirty: true };
@@ -24,13 +25,19 @@ export function useDraft<Input extends FieldValues, Output extends FieldValues>(
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): Draft<Input, Output> {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const isSaving = useRef(false);
 
   async function submit(save: (values: Output) => unknown): Promise<void> {
+    // A form can have two submit buttons, and `Touchable` guards each one separately.
+    if (isSaving.current) return;
+    isSaving.current = true;
     try {
       await form.handleSubmit((values) => save(values))();
     } catch (error) {
-      if (!(error instanceof Refusal && error.field)) throw error;
+      if (!isFieldError(error)) throw error;
       form.setError(error.field as Path<Input>, { message: error.message }, { shouldFocus: true });
+    } finally {
+      isSaving.current = false;
     }
   }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Refusal } from '../../helpers/errors';
+import { isFieldError } from '../../helpers/errors';
 
 interface FieldError {
   error: string | undefined;
@@ -16,7 +16,7 @@ export function useFieldError(): FieldError {
     try {
       await work();
     } catch (failure) {
-      if (!(failure instanceof Refusal && failure.field)) throw failure;
+      if (!isFieldError(failure)) throw failure;
       setError(failure.message);
     }
   }

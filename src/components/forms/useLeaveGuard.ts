@@ -1,12 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useAskToDiscard } from '../dialogs/useAsk';
+import { useLeaveScreen, type LeaveScreen } from '../useLeaveScreen';
 
 /**
- * Asks before a changed form is left, by whatever route. Call the returned function once the form
- * is saved. `onAbandon` runs when the player leaves without saving.
+ * Asks for confirmation before the screen is removed while `isDirty`. The returned function skips
+ * the confirmation, for use after a save. `onAbandon` runs when the screen is removed without one.
  */
-export function useLeaveGuard(isDirty: boolean, onAbandon?: () => void): () => void {
+export function useLeaveGuard(isDirty: boolean, onAbandon?: () => void): LeaveScreen {
+  const leaveScreen = useLeaveScreen();
   const navigation = useNavigation();
   const askToDiscard = useAskToDiscard();
   const isSaved = useRef(false);
@@ -21,7 +23,8 @@ export function useLeaveGuard(isDirty: boolean, onAbandon?: () => void): () => v
     else abandon();
   });
 
-  return () => {
+  return (navigate) => {
     isSaved.current = true;
+    leaveScreen(navigate);
   };
 }

@@ -14,29 +14,29 @@ import { Loaded } from '../Loaded';
 import { Row } from '../Row';
 import { Section } from '../Section';
 import { Text } from '../Text';
+import { usePagination } from '../usePagination';
 
 /** The sessions of one reed or one piece of gear, newest first, a page at a time. */
 export function SessionHistory(owner: HistoryOwner): ReactNode {
-  const query = api.useHistoryInfiniteQuery(owner, useWhileShown());
+  const { limit, loadNextPage } = usePagination(owner.id);
+  const query = api.useHistoryQuery({ ...owner, limit }, useWhileShown());
   return (
     <Section title="Sessions">
       <Loaded query={query}>
-        {({ pages }) => (
+        {({ items, hasMore }) => (
           <RowCard>
-            {pages[0]?.items.length === 0 && (
+            {items.length === 0 && (
               <Row title="No sessions yet" subtitle="Each one appears here when it ends." />
             )}
-            {pages.flatMap(({ items }) =>
-              items.map((entry) => (
-                <HistoryRow
-                  key={entry.session.id}
-                  entry={entry}
-                  namesReed={owner.link !== 'reedId'}
-                />
-              )),
-            )}
-            {query.hasNextPage && (
-              <Button variant="plain" label="Show earlier sessions" onPress={query.fetchNextPage} />
+            {items.map((entry) => (
+              <HistoryRow
+                key={entry.session.id}
+                entry={entry}
+                namesReed={owner.link !== 'reedId'}
+              />
+            ))}
+            {hasMore && (
+              <Button variant="plain" label="Show earlier sessions" onPress={loadNextPage} />
             )}
           </RowCard>
         )}

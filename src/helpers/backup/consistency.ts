@@ -1,8 +1,9 @@
-import { SIZES, type InstrumentType } from '../../types/instruments';
+import type { InstrumentType } from '../../types/instruments';
 import { LOG_TABLES, type Log, type LogTable, type Reed, type Session } from '../../types/records';
 import { keyColumns, REFERENCES } from '../../types/tables';
 import { statusInPlay } from '../breakIn';
 import { findById, findRepeat, groupBy, idsOf } from '../collections';
+import { hasValidSize } from '../gearFit';
 import { labelKey } from '../labels';
 
 /** A sentence naming what is wrong, or nothing. */
@@ -76,7 +77,7 @@ function checkReferences(log: Log): Problem {
 
 function checkGear({ instruments, mouthpieces }: Log): Problem {
   const checkSize = (type: InstrumentType, size: string | null): Problem | false =>
-    size !== null && !SIZES[type].includes(size) && `“${size}” is not a size of ${type}`;
+    !hasValidSize({ type, size }) && `“${size}” is not a size of ${type}`;
   return (
     checkRows('instruments', instruments, (row) => checkSize(row.type, row.size)) ??
     checkRows('mouthpieces', mouthpieces, (row) => checkSize(row.instrumentType, row.size))

@@ -10,7 +10,7 @@ import { formatTotal } from './time';
 
 export const UNKNOWN_GEAR = 'Unknown';
 
-export function isDoubleReed(type: InstrumentType): boolean {
+function isDoubleReed(type: InstrumentType): boolean {
   return type === 'oboe' || type === 'bassoon';
 }
 

@@ -19,7 +19,6 @@ export async function openBackup(
   folder: string,
   onProgress: OnProgress,
 ): Promise<OpenedBackup> {
-  onProgress({ step: 'Opening the file', done: 0 });
   const listing = await zip
     .list(zipPath)
     .catch(refuse('It is not a zip file, or it is cut short.'));

@@ -29,6 +29,8 @@ export async function restoreBackup(
 ): Promise<boolean> {
   const { repository, documents, files, newId } = services;
   await repository.read(requireNotPlaying);
+  // Reported before `pick`, which copies the file before it resolves.
+  onProgress({ step: 'Opening the file', done: 0 });
   const zipPath = await documents.pick();
   if (!zipPath) return false;
 

@@ -14,7 +14,7 @@ export function sqliteSums(driver: SqlDriver): SessionSums {
 
   return {
     usageBy(link, where) {
-      const { sql, params } = conditionOf({ [link]: NOT_NULL, ...where, ...ENDED });
+      const { sql, params } = conditionOf({ [link]: NOT_NULL, ...where, state: 'ended' });
       return queryMap<Usage>(
         `SELECT ${link} AS owner, count(*) AS sessions, total(durationSec) AS seconds,
                 count(rating) AS ratings, total(rating) AS ratingSum

@@ -1,15 +1,10 @@
-import { RECORD_SCHEMAS, type LogTable } from '../../types/records';
 import type { Selection, Table } from '../../types/repository';
 import type { SqlDriver, SqlValue } from '../../types/sql';
-import { keyColumns, type Rows, type TableName } from '../../types/tables';
+import { columnsOf, keyColumns, type Rows, type TableName } from '../../types/tables';
 import { conditionOf, orderOf } from './clauses';
 
 /** Bounds the size of the JSON that one statement carries to native code. */
 const ROWS_PER_INSERT = 5000;
-
-function columnsOf(table: TableName): string[] {
-  return table in RECORD_SCHEMAS ? Object.keys(RECORD_SCHEMAS[table as LogTable].shape) : ['id'];
-}
 
 /** An upsert, because INSERT OR REPLACE deletes the old row first and so cascades. */
 function upsertSql(table: TableName, columns: readonly string[]): string {
@@ -36,7 +31,7 @@ export function sqliteTable<Name extends TableName>(
     const { sql, params } = conditionOf(where);
     return driver.query(
       `SELECT ${columns.join()} FROM ${table} WHERE ${sql}
-       ${orderOf(orderBy, descending)} LIMIT ? OFFSET ?`,
+       ${orderOf(orderBy && [...orderBy, 'rowid'], descending)} LIMIT ? OFFSET ?`,
       [...params, limit, offset],
     );
   }

@@ -86,13 +86,15 @@ CREATE TABLE sessions (
 CREATE UNIQUE INDEX oneRunningSession ON sessions (state) WHERE endedAt IS NULL;
 CREATE INDEX sessionsBySet ON sessions (setId, endedAt);
 CREATE INDEX sessionsBySuggestion ON sessions (suggestedReedId);
+CREATE INDEX sessionsByInstrument ON sessions (instrumentId, endedAt);
+CREATE INDEX sessionsByMouthpiece ON sessions (mouthpieceId, endedAt);
 
 -- These three hold every column that their totals need, so adding up never reads the table.
 CREATE INDEX sessionsByReed ON sessions (reedId, endedAt, startedAt, id, rating);
-CREATE INDEX sessionsByInstrument
-  ON sessions (instrumentId, endedAt, durationSec, rating, reedId, mouthpieceId);
-CREATE INDEX sessionsByMouthpiece
-  ON sessions (mouthpieceId, endedAt, durationSec, rating, reedId, instrumentId);
+CREATE INDEX instrumentUsage
+  ON sessions (instrumentId, reedId, mouthpieceId, durationSec, rating, state);
+CREATE INDEX mouthpieceUsage
+  ON sessions (mouthpieceId, reedId, instrumentId, durationSec, rating, state);
 
 -- Prefill looks for the last gear on record, which may lie behind years of sessions with none.
 CREATE INDEX knownInstrumentsBySet ON sessions (setId, endedAt) WHERE instrumentId IS NOT NULL;
@@ -119,5 +121,10 @@ CREATE INDEX recordingsBySession ON recordings (sessionId);
 CREATE INDEX recordingsByReed ON recordings (reedId);
 
 CREATE TABLE pendingRatings (id TEXT PRIMARY KEY REFERENCES sessions ON DELETE CASCADE) STRICT;
+CREATE TABLE pendingTakes (
+  id TEXT PRIMARY KEY,
+  sessionId TEXT NOT NULL,
+  startedAt TEXT NOT NULL
+) STRICT;
 CREATE TABLE looseAudio (id TEXT PRIMARY KEY) STRICT;
 `;

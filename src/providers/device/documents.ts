@@ -9,6 +9,7 @@ import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { fileNameOf, fileUrlOf, pathOf } from '../../helpers/paths';
 import type { Documents } from '../../types/services';
+import { deviceFiles } from './files';
 
 const ZIP_TYPE = 'application/zip';
 
@@ -32,7 +33,12 @@ async function pickFile(): Promise<string | null> {
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') throw new Error(copy.copyError);
-  return pathOf(copy.localUri);
+  // `scratchFolder` is emptied at launch, so a process kill cannot leak the copy.
+  const path = `${deviceFiles.scratchFolder}/picked.zip`;
+  await deviceFiles.makeFolder(deviceFiles.scratchFolder);
+  await deviceFiles.remove(path);
+  await deviceFiles.move(pathOf(copy.localUri), path);
+  return path;
 }
 
 async function share(zipPath: string): Promise<void> {

@@ -1,4 +1,6 @@
+import { File } from 'expo-file-system';
 import fs from 'react-native-fs';
+import { fileUrlOf } from '../../helpers/paths';
 import type { Files } from '../../types/services';
 
 export const deviceFiles: Files = {
@@ -16,9 +18,11 @@ export const deviceFiles: Files = {
     if (await fs.exists(path)) await fs.unlink(path);
   },
 
+  // react-native-fs transcodes UTF-8 per character in JavaScript, which takes seconds for 6 MB.
+  readText: (path) => new File(fileUrlOf(path)).text(),
+  writeText: (path, text) => Promise.resolve().then(() => new File(fileUrlOf(path)).write(text)),
+
   exists: (path) => fs.exists(path),
-  readText: (path) => fs.readFile(path, 'utf8'),
-  writeText: (path, text) => fs.writeFile(path, text, 'utf8'),
   makeFolder: (path) => fs.mkdir(path),
   copy: (from, to) => fs.copyFile(from, to),
   move: (from, to) => fs.moveFile(from, to),

@@ -3,7 +3,6 @@ import {
   AudioQuality,
   IOSOutputFormat,
   requestRecordingPermissionsAsync,
-  setAudioModeAsync,
   type AudioRecorder,
   type RecordingOptions,
 } from 'expo-audio';
@@ -11,6 +10,7 @@ import { Platform } from 'react-native';
 import { DocumentDirectoryPath } from 'react-native-fs';
 import { bestEffort } from '../../helpers/errors';
 import type { Audio, Take } from '../../types/services';
+import { setAudioMode, deactivateAudioSession } from './audioSession';
 import { deviceFiles } from './files';
 
 type Microphone = Omit<Audio, 'play' | 'pause'>;
@@ -34,15 +34,6 @@ const OPTIONS = {
 
 /** Where expo-audio writes takes. Saved ones are moved out, so whatever stays is unfinished. */
 const TAKES_FOLDER = `${DocumentDirectoryPath}/${Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio'}`;
-
-/** Each call replaces the whole mode, so every part of it is given every time. */
-export function setAudioMode({ allowsRecording }: { allowsRecording: boolean }): Promise<void> {
-  return setAudioModeAsync({
-    allowsRecording,
-    playsInSilentMode: true,
-    interruptionMode: 'doNotMix',
-  });
-}
 
 export function createMicrophone(): Microphone {
   let finishTake: (() => Promise<Take>) | null = null;
@@ -91,7 +82,7 @@ function record(recorder: AudioRecorder, onCutOff: () => void): () => Promise<Ta
   function poll(): void {
     const status = recorder.getStatus();
     durationMs = Math.max(durationMs, status.durationMillis);
-    // A call pauses the recorder without any event.
+    // Backgrounding, or an audio interruption on iOS, pauses the recorder without emitting an event.
     if (!status.isRecording) cutOff();
   }
 
@@ -126,6 +117,7 @@ async function release(recorder: AudioRecorder): Promise<void> {
   recorder.removeAllListeners('recordingStatusUpdate');
   recorder.release();
   await bestEffort(setAudioMode({ allowsRecording: false }));
+  await deactivateAudioSession();
 }
 
 function orAfter<Value>(ms: number, otherwise: Value, promise: Promise<Value>): Promise<Value> {

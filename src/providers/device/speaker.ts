@@ -1,16 +1,18 @@
 import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { fileUrlOf } from '../../helpers/paths';
 import type { Audio } from '../../types/services';
-import { setAudioMode } from './microphone';
+import { setAudioMode, deactivateAudioSession } from './audioSession';
 
 export function createSpeaker(): Pick<Audio, 'play' | 'pause'> {
   let loaded: { path: string; player: AudioPlayer } | null = null;
   let wantedPath: string | null = null;
 
   function pause(): void {
+    if (wantedPath === null) return;
     wantedPath = null;
     loaded?.player.removeAllListeners('playbackStatusUpdate');
     loaded?.player.pause();
+    void deactivateAudioSession();
   }
 
   function unload(): void {

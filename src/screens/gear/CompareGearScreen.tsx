@@ -21,7 +21,7 @@ import { api } from '../../store/api';
 import { useWhileShown } from '../../store/hooks';
 import { layout, SPACE } from '../../theme';
 import type { Navigation, ScreenProps } from '../../types/routes';
-import { useCanStart } from '../sessions/useCanStart';
+import { useCheckSessionAction } from '../sessions/useCheckSessionAction';
 
 export function CompareGearScreen({ route }: ScreenProps<'CompareGear'>): ReactNode {
   const query = api.useSideBySideQuery(route.params, useWhileShown());
@@ -119,8 +119,7 @@ function PairingRow({
 }
 
 function NoCommonReed({ gear, against, toPlay }: SideBySide): ReactNode {
-  const navigation = useNavigation<Navigation>();
-  const canStart = useCanStart();
+  const createCheckSessionAction = useCheckSessionAction();
   const title = 'No reed rated on both yet';
 
   if (!toPlay) {
@@ -138,17 +137,7 @@ function NoCommonReed({ gear, against, toPlay }: SideBySide): ReactNode {
     <Advice
       title={title}
       message={`Play ${reed.label} on ${on.name} and rate it to get an answer.`}
-      action={
-        canStart && {
-          text: `Play on ${on.name}`,
-          onPress: () =>
-            navigation.push('SessionSetup', {
-              setId: null,
-              reedId: reed.id,
-              picks: { [on.kind]: on.id },
-            }),
-        }
-      }
+      action={createCheckSessionAction(reed.id, on)}
     />
   );
 }

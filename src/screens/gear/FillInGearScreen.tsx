@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
@@ -6,6 +5,7 @@ import { LoadedScreen } from '../../components/Loaded';
 import { ReedChecklist } from '../../components/reeds/ReedChecklist';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useLeaveScreen } from '../../components/useLeaveScreen';
 import { sum } from '../../helpers/collections';
 import { gearNoun } from '../../helpers/wording/gear';
 import { counted, dotted } from '../../helpers/wording/text';
@@ -25,7 +25,7 @@ export function FillInGearScreen({ route }: ScreenProps<'FillInGear'>): ReactNod
 }
 
 function FillInGear({ gear, reeds }: FillIn): ReactNode {
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const perform = usePerform();
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const noun = gearNoun(gear.kind, gear.type);
@@ -36,7 +36,7 @@ function FillInGear({ gear, reeds }: FillIn): ReactNode {
   async function fillIn(): Promise<void> {
     const filled = await perform(fillInGear, gear, chosenIds);
     notify(`${gear.name} added to ${counted(filled, 'session')}`);
-    navigation.goBack();
+    leaveScreen();
   }
 
   return (

@@ -12,7 +12,7 @@ import { usePerform } from '../../store/hooks';
 import { gearDraft, type GearDraft } from '../../types/drafts';
 import type { ScreenProps } from '../../types/routes';
 
-export function GearFormScreen({ route, navigation }: ScreenProps<'GearForm'>): ReactNode {
+export function GearFormScreen({ route }: ScreenProps<'GearForm'>): ReactNode {
   const { kind, type, gear } = route.params;
   const perform = usePerform();
   const { form, submit, isDirty } = useDraft(gearDraft, {
@@ -21,13 +21,12 @@ export function GearFormScreen({ route, navigation }: ScreenProps<'GearForm'>): 
     size: gear?.size ?? null,
     notes: gear?.notes ?? '',
   });
-  const allowLeaving = useLeaveGuard(isDirty);
+  const leaveScreen = useLeaveGuard(isDirty);
   const noun = gearNoun(kind, useWatch({ control: form.control, name: 'type' }));
 
   async function save(draft: GearDraft): Promise<void> {
     await perform(saveGear, kind, draft, gear?.id);
-    allowLeaving();
-    navigation.goBack();
+    leaveScreen();
   }
 
   return (

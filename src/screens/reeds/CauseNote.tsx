@@ -1,19 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Advice } from '../../components/Advice';
 import { gearNoun } from '../../helpers/wording/gear';
 import { explainCause } from '../../helpers/wording/reed';
 import type { ReedDetail } from '../../queries/reedDetail';
-import type { Navigation } from '../../types/routes';
+import { useCheckSessionAction } from '../sessions/useCheckSessionAction';
 
-export function CauseNote({
-  detail,
-  canPlay,
-}: {
-  detail: ReedDetail;
-  canPlay: boolean;
-}): ReactNode {
-  const navigation = useNavigation<Navigation>();
+export function CauseNote({ detail }: { detail: ReedDetail }): ReactNode {
+  const createCheckSessionAction = useCheckSessionAction();
   const { reed, cause, byGear, checkOn } = detail;
   if (!cause) return null;
 
@@ -23,19 +16,7 @@ export function CauseNote({
     <Advice
       title={`Reed or ${noun}?`}
       message={explainCause(cause, { noun, pieces, checkOn })}
-      action={
-        canPlay &&
-        checkOn && {
-          text: `Play on ${checkOn.name}`,
-          // A check is not a turn, so it has no set.
-          onPress: () =>
-            navigation.push('SessionSetup', {
-              setId: null,
-              reedId: reed.id,
-              picks: { [cause.kind]: checkOn.id },
-            }),
-        }
-      }
+      action={checkOn && createCheckSessionAction(reed.id, checkOn)}
     />
   );
 }

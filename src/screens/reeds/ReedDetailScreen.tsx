@@ -79,7 +79,7 @@ const ReedPage = memo(function ReedPage({ detail }: { detail: ReedDetail }): Rea
         </StepCard>
       )}
       <ConditionCard profile={detail} />
-      <CauseNote detail={detail} canPlay={canPlay} />
+      <CauseNote detail={detail} />
       <ByGear detail={detail} kind="mouthpiece" />
       <ByGear detail={detail} kind="instrument" />
       {recordings.length > 0 && (

@@ -29,7 +29,7 @@ function ReedForm({ route, navigation, data }: Props & { data: ReedFormData }): 
   const dispatch = useAppDispatch();
   const [added, setAdded] = useState(0);
   const { form, submit, isDirty } = useDraft(reedDraft, startingValues(data));
-  const allowLeaving = useLeaveGuard(isDirty);
+  const leaveScreen = useLeaveGuard(isDirty);
 
   async function store(draft: ReedDraft): Promise<SavedReed> {
     const saved = await perform(saveReed, draft, reedId);
@@ -40,9 +40,8 @@ function ReedForm({ route, navigation, data }: Props & { data: ReedFormData }): 
 
   async function save(draft: ReedDraft): Promise<void> {
     const saved = await store(draft);
-    allowLeaving();
-    if (reedId || thenGoBack) navigation.goBack();
-    else navigation.replace('ReedDetail', { reedId: saved.reedId });
+    if (reedId || thenGoBack) leaveScreen();
+    else leaveScreen(() => navigation.replace('ReedDetail', { reedId: saved.reedId }));
   }
 
   async function saveAndContinue(draft: ReedDraft): Promise<void> {

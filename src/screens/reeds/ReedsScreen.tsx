@@ -10,10 +10,10 @@ import { Loaded, LoadedScreen } from '../../components/Loaded';
 import { ReedRow } from '../../components/reeds/ReedRow';
 import { listStyle, Screen } from '../../components/Screen';
 import { Caption } from '../../components/Text';
+import { usePagination } from '../../components/usePagination';
 import { IN_PLAY } from '../../helpers/breakIn';
 import type { ReedSort } from '../../helpers/ordering';
 import type { ReedSummary } from '../../helpers/reedSummary';
-import { PAGE_SIZE } from '../../queries/paging';
 import { api } from '../../store/api';
 import { useAppDispatch, useAppSelector, useWhileShown } from '../../store/hooks';
 import { filterChosen, sortChosen, type ReedFilter } from '../../store/reedList';
@@ -76,17 +76,17 @@ function Inventory(): ReactNode {
   const dispatch = useAppDispatch();
   const { filter, sort } = useAppSelector((state) => state.reedList);
   const statuses = filter === 'in_play' ? IN_PLAY : [filter];
-  const shown = useWhileShown();
-  const query = api.useReedsInfiniteQuery({ statuses, sort }, shown);
+  const { limit, loadNextPage } = usePagination(filter + sort);
+  const query = api.useReedsQuery({ statuses, sort, limit }, useWhileShown());
   return (
     <Loaded query={query}>
-      {({ pages }) => (
+      {({ items, hasMore }) => (
         <FlatList
-          data={pages.flatMap(({ items }) => items)}
+          data={items}
           keyExtractor={({ reed }) => reed.id}
           renderItem={({ item }) => <InventoryRow summary={item} />}
-          initialNumToRender={PAGE_SIZE}
-          onEndReached={query.hasNextPage && !shown.skip ? () => void query.fetchNextPage() : null}
+          onEndReached={hasMore && items.length === limit ? loadNextPage : null}
+          onEndReachedThreshold={1}
           contentContainerStyle={[listStyle, styles.list]}
           ListHeaderComponent={
             <>
@@ -110,6 +110,11 @@ function Inventory(): ReactNode {
                 </View>
               </View>
             </>
+          }
+          ListFooterComponent={
+            hasMore ? (
+              <Button variant="plain" label="Show more reeds" onPress={loadNextPage} />
+            ) : null
           }
           ListEmptyComponent={<EmptyState {...NOTHING_FOUND[filter]} />}
         />

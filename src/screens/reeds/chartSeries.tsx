@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { distinct, findById } from '../../helpers/collections';
+import { findVaryingGearKind } from '../../helpers/reedOrGear';
 import { UNKNOWN_GEAR } from '../../helpers/wording/gear';
 import type { ReedProfile } from '../../queries/reedDetail';
 import { useColors, type Tone } from '../../theme';
@@ -42,8 +43,7 @@ export function seriesOf({ rated, byGear }: ReedProfile): {
   series: Series[];
   points: Point[];
 } {
-  const kind =
-    byGear.mouthpiece.length < 2 && byGear.instrument.length >= 2 ? 'instrument' : 'mouthpiece';
+  const kind = findVaryingGearKind(rated) ?? 'mouthpiece';
   const pieceOf = (session: RatedSession): string => session[GEAR_LINKS[kind].session] ?? '';
   const pieces = byGear[kind].map(({ gear }) => gear);
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
@@ -23,16 +22,14 @@ export function AddToSetScreen({ route }: ScreenProps<'AddToSet'>): ReactNode {
 }
 
 function AddToSet({ setId, reeds }: { setId: string; reeds: Reed[] }): ReactNode {
-  const navigation = useNavigation();
   const perform = usePerform();
   const choice = useMemberChoice(reeds);
   const count = choice.chosenIds.length;
-  const allowLeaving = useLeaveGuard(count > 0);
+  const leaveScreen = useLeaveGuard(count > 0);
 
   async function add(): Promise<void> {
     await perform(addToSet, setId, choice.chosenIds);
-    allowLeaving();
-    navigation.goBack();
+    leaveScreen();
   }
 
   return (

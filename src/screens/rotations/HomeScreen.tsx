@@ -35,7 +35,13 @@ export function HomeScreen(): ReactNode {
         {({ rotations, kit }) =>
           hasSets ? (
             rotations.map((rotation) => (
-              <SetCard key={rotation.id} rotation={rotation} kit={kit} canStart={canStart} />
+              <SetCard
+                key={rotation.id}
+                rotation={rotation}
+                kit={kit}
+                canStart={canStart}
+                isStale={query.isFetching}
+              />
             ))
           ) : (
             <EmptyState

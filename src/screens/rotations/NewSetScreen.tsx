@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { FormText } from '../../components/forms/TextField';
@@ -23,16 +22,14 @@ export function NewSetScreen(): ReactNode {
 }
 
 function NewSet({ reeds }: { reeds: Reed[] }): ReactNode {
-  const navigation = useNavigation();
   const perform = usePerform();
   const choice = useMemberChoice(reeds);
   const { form, submit, isDirty } = useDraft(setDraft, { name: '' });
-  const allowLeaving = useLeaveGuard(isDirty || choice.chosenIds.length > 0);
+  const leaveScreen = useLeaveGuard(isDirty || choice.chosenIds.length > 0);
 
   async function save({ name }: { name: string }): Promise<void> {
     await perform(createSet, name, choice.chosenIds);
-    allowLeaving();
-    navigation.goBack();
+    leaveScreen();
   }
 
   return (

@@ -28,6 +28,8 @@ interface Props {
   rotation: PlayableRotation;
   kit: Kit;
   canStart: boolean;
+  /** True during a refetch, when `rotation.suggestion` may be out of date. */
+  isStale: boolean;
 }
 
 export const SetCard = memo(function SetCard(props: Props): ReactNode {
@@ -87,7 +89,13 @@ function labelWithHint(summary: ReedSummary): string {
   return sentences(summary.reed.label, hint && `(${hint.toLowerCase()})`);
 }
 
-function UpNext({ rotation, kit, canStart, next }: Props & { next: ReedSummary }): ReactNode {
+function UpNext({
+  rotation,
+  kit,
+  canStart,
+  isStale,
+  next,
+}: Props & { next: ReedSummary }): ReactNode {
   const navigation = useNavigation<Navigation>();
   const perform = usePerform();
   const { rig, undecided } = prefillGear({
@@ -118,7 +126,14 @@ function UpNext({ rotation, kit, canStart, next }: Props & { next: ReedSummary }
           mustChoose && 'Choose gear',
         )}
       />
-      {canStart && <RoundButton icon="play" label={`Play ${next.reed.label}`} onPress={play} />}
+      {canStart && (
+        <RoundButton
+          icon="play"
+          label={`Play ${next.reed.label}`}
+          disabled={isStale}
+          onPress={play}
+        />
+      )}
     </View>
   );
 }

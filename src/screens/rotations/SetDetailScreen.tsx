@@ -10,6 +10,7 @@ import { LoadedScreen } from '../../components/Loaded';
 import { ReedRow } from '../../components/reeds/ReedRow';
 import { Screen } from '../../components/Screen';
 import { SortableList } from '../../components/SortableList';
+import { useLeaveScreen } from '../../components/useLeaveScreen';
 import { counted, dotted } from '../../helpers/wording/text';
 import { describeRest } from '../../helpers/wording/time';
 import { deleteSet, moveInSet, removeFromSet, renameSet } from '../../operations/sets';
@@ -43,7 +44,7 @@ export function SetDetailScreen({ route, navigation }: ScreenProps<'SetDetail'>)
 }
 
 function SetHeader({ rotation: { id, name } }: { rotation: Rotation }): ReactNode {
-  const navigation = useNavigation<Navigation>();
+  const leaveScreen = useLeaveScreen();
   const perform = usePerform();
   const prompt = usePrompt();
   const ask = useAsk();
@@ -63,7 +64,7 @@ function SetHeader({ rotation: { id, name } }: { rotation: Rotation }): ReactNod
       message: 'Its reeds and their sessions are kept.',
       choices: [{ label: 'Delete', variant: 'danger', onPress: () => perform(deleteSet, id) }],
     });
-    if (isDeleted) navigation.goBack();
+    if (isDeleted) leaveScreen();
   }
 
   return (

@@ -36,7 +36,7 @@ export function EditSessionScreen(props: Props): ReactNode {
   );
 }
 
-function EditSession({ route, navigation, detail }: Props & { detail: SessionDetail }): ReactNode {
+function EditSession({ route, detail }: Props & { detail: SessionDetail }): ReactNode {
   const perform = usePerform();
   const { session } = detail;
   const hasEnded = session.state === 'ended';
@@ -51,7 +51,7 @@ function EditSession({ route, navigation, detail }: Props & { detail: SessionDet
     control,
     name: ['reedId', 'rating', 'instrumentId', 'mouthpieceId'],
   });
-  const allowLeaving = useLeaveGuard(isDirty);
+  const leaveScreen = useLeaveGuard(isDirty);
   const kitQuery = api.useKitQuery();
   const { data: profile } = api.useReedProfileQuery(reedId);
 
@@ -64,8 +64,7 @@ function EditSession({ route, navigation, detail }: Props & { detail: SessionDet
       ...correction,
       newMinutes: newMinutes === shownMinutes ? null : newMinutes,
     });
-    allowLeaving();
-    navigation.goBack();
+    leaveScreen();
   }
 
   return (

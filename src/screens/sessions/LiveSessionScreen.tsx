@@ -9,6 +9,7 @@ import { Header } from '../../components/Header';
 import { LoadedScreen } from '../../components/Loaded';
 import { StepCard } from '../../components/reeds/StepCard';
 import { Screen } from '../../components/Screen';
+import { useLeaveScreen } from '../../components/useLeaveScreen';
 import { mayBeAccidental } from '../../helpers/sessionTimes';
 import { listedCounts, sentences } from '../../helpers/wording/text';
 import { addNote } from '../../operations/notes';
@@ -21,7 +22,8 @@ import { noteClosed, noteTyped } from '../../store/noteDraft';
 import { layout } from '../../theme';
 import type { Navigation, ScreenProps } from '../../types/routes';
 import { NowPlaying } from './NowPlaying';
-import { RecordButton, RecorderAdvice } from './RecordButton';
+import { RecordButton } from './RecordButton';
+import { RecorderAdvice } from './RecorderAdvice';
 import { Timeline } from './Timeline';
 
 const HEADER = <Header title="Playing" wayOut="minimise" />;
@@ -39,6 +41,7 @@ function LiveSession({ detail }: { detail: SessionDetail }): ReactNode {
   const dispatch = useAppDispatch();
   const perform = usePerform();
   const ask = useAsk();
+  const leaveScreen = useLeaveScreen();
   const draft = useAppSelector((state) => state.noteDraft);
   const isRecording = useAppSelector(selectIsRecording);
   const { error, attempt, clearError } = useFieldError();
@@ -72,8 +75,8 @@ function LiveSession({ detail }: { detail: SessionDetail }): ReactNode {
     const ended = await perform(endSession, sessionId, draft.text);
     dispatch(noteClosed());
     await dispatch(stopRecording());
-    if (mayBeAccidental(ended) && (await offerToDiscard())) navigation.goBack();
-    else navigation.replace('RateSession', { sessionId });
+    if (mayBeAccidental(ended) && (await offerToDiscard())) leaveScreen();
+    else leaveScreen(() => navigation.replace('RateSession', { sessionId }));
   }
 
   return (

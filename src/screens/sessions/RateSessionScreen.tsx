@@ -27,7 +27,7 @@ import { typedMinutes } from '../../types/fields';
 import type { Navigation, ScreenProps } from '../../types/routes';
 import { EditableLine } from './EditableLine';
 import { RatingPicker } from './RatingPicker';
-import { RecorderAdvice } from './RecordButton';
+import { RecorderAdvice } from './RecorderAdvice';
 
 const HEADER = <Header title="Rate session" wayOut="close" />;
 
@@ -56,7 +56,7 @@ function RateSession({ session, reed, rig, step }: SessionDetail): ReactNode {
   });
   const { control, setValue } = form;
   const [rating = null, stepDoneBy] = useWatch({ control, name: ['rating', 'stepDoneBy'] });
-  const allowLeaving = useLeaveGuard(
+  const leaveScreen = useLeaveGuard(
     isDirty,
     () => void bestEffort(perform(leaveUnrated, session.id)),
   );
@@ -70,8 +70,7 @@ function RateSession({ session, reed, rig, step }: SessionDetail): ReactNode {
       newMinutes: asksForLength ? verdict.newMinutes : null,
       breakInStepCompleted: isStepDone ? step?.number : null,
     });
-    allowLeaving();
-    navigation.popTo('Tabs', { screen: 'Rotations' });
+    leaveScreen(() => navigation.popTo('Tabs', { screen: 'Rotations' }));
   }
 
   return (

@@ -11,10 +11,14 @@ import { Loaded } from '../../components/Loaded';
 import { ReedRow } from '../../components/reeds/ReedRow';
 import { Section } from '../../components/Section';
 import { Caption } from '../../components/Text';
+import { usePagination } from '../../components/usePagination';
 import { IN_PLAY } from '../../helpers/breakIn';
 import type { ReedSummary } from '../../helpers/reedSummary';
 import type { Rotation } from '../../queries/rotations';
 import { api } from '../../store/api';
+
+/** Large enough that a typical inventory needs no second page. */
+const INITIAL_OPTION_COUNT = 40;
 
 const SHELVES = [
   { value: 'in_play', label: 'In play' },
@@ -69,11 +73,13 @@ function ReedSheet({
   close,
 }: Choosing & { close: Close<string> }): ReactNode {
   const [shelf, setShelf] = useState('in_play');
-  const query = api.useReedsInfiniteQuery({
+  const members = rotation?.members ?? [];
+  const { limit, loadNextPage } = usePagination(shelf, INITIAL_OPTION_COUNT);
+  const query = api.useReedsQuery({
     statuses: shelf === 'retired' ? ['retired'] : IN_PLAY,
     sort: 'name',
+    limit,
   });
-  const members = rotation?.members ?? [];
 
   function renderOption(option: ReedSummary): ReactNode {
     const { id } = option.reed;
@@ -102,10 +108,10 @@ function ReedSheet({
       )}
       <RowCard>{members.map(renderOption)}</RowCard>
       <Loaded query={query}>
-        {({ pages }) => {
-          const others = pages
-            .flatMap(({ items }) => items)
-            .filter(({ reed }) => !members.some((member) => member.reed.id === reed.id));
+        {({ items, hasMore }) => {
+          const others = items.filter(
+            ({ reed }) => !members.some((member) => member.reed.id === reed.id),
+          );
           return (
             <>
               {members.length > 0 && others.length > 0 && (
@@ -114,8 +120,8 @@ function ReedSheet({
               {members.length === 0 && others.length === 0 && <Caption>There are none.</Caption>}
               <RowCard>
                 {others.map(renderOption)}
-                {query.hasNextPage && (
-                  <Button variant="plain" label="Show more reeds" onPress={query.fetchNextPage} />
+                {hasMore && (
+                  <Button variant="plain" label="Show more reeds" onPress={loadNextPage} />
                 )}
               </RowCard>
             </>

@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { RecordingRow } from '../../components/sessions/RecordingRow';
 import { Stats } from '../../components/Stats';
+import { useLeaveScreen } from '../../components/useLeaveScreen';
 import { kindsFor } from '../../helpers/gearFit';
 import { gearNoun, UNKNOWN_GEAR } from '../../helpers/wording/gear';
 import { capitalized, dotted, listedCounts, sentences } from '../../helpers/wording/text';
@@ -92,6 +93,7 @@ function SessionHeader({
   const navigation = useNavigation<Navigation>();
   const perform = usePerform();
   const ask = useAsk();
+  const leaveScreen = useLeaveScreen();
 
   async function remove(): Promise<void> {
     const contents = listedCounts({ note: notes.length, recording: recordings.length });
@@ -105,7 +107,7 @@ function SessionHeader({
         { label: 'Delete', variant: 'danger', onPress: () => perform(deleteSession, sessionId) },
       ],
     });
-    if (isDeleted) navigation.goBack();
+    if (isDeleted) leaveScreen();
   }
 
   return (

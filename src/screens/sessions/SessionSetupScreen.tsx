@@ -6,6 +6,7 @@ import { Header } from '../../components/Header';
 import { LoadedScreen } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useLeaveScreen } from '../../components/useLeaveScreen';
 import { gearIdsOf, kindsFor } from '../../helpers/gearFit';
 import { startSession } from '../../operations/sessions';
 import type { Rotation, SetupData } from '../../queries/rotations';
@@ -46,6 +47,7 @@ export function SessionSetupScreen(props: Props): ReactNode {
 
 function Setup({ route, navigation, data }: Props & { data: SetupData }): ReactNode {
   const perform = usePerform();
+  const leaveScreen = useLeaveScreen();
   const [hasTriedToStart, setHasTriedToStart] = useState(false);
   const { rotation, reedId, chosen, chooseSet, chooseReed, chooseGear } = useSessionPlan(
     data,
@@ -57,7 +59,8 @@ function Setup({ route, navigation, data }: Props & { data: SetupData }): ReactN
   async function start(): Promise<void> {
     if (!reedId || !chosen) return setHasTriedToStart(true);
     const plan = { reedId, setId: rotation?.id ?? null, ...gearIdsOf(chosen.prefill.rig) };
-    navigation.replace('LiveSession', { sessionId: await perform(startSession, plan) });
+    const sessionId = await perform(startSession, plan);
+    leaveScreen(() => navigation.replace('LiveSession', { sessionId }));
   }
 
   return (

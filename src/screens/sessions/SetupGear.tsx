@@ -5,10 +5,11 @@ import { GearPicker } from '../../components/gear/GearPicker';
 import { Caption } from '../../components/Text';
 import type { Prefill, PrefillSource } from '../../helpers/gearPrefill';
 import { averageOf } from '../../helpers/ratings';
+import { findBestRatedGear } from '../../helpers/reedOrGear';
 import { gearNoun } from '../../helpers/wording/gear';
 import { counted, sentences } from '../../helpers/wording/text';
 import { makeDefault } from '../../operations/reeds';
-import { bestPiece, type ReedProfile } from '../../queries/reedDetail';
+import type { ReedProfile } from '../../queries/reedDetail';
 import { usePerform } from '../../store/hooks';
 import { layout, SPACE } from '../../theme';
 import { GEAR_LINKS, type Gear, type GearKind, type Kit } from '../../types/gear';
@@ -69,7 +70,7 @@ export function SetupGear({ kind, profile, prefill, kit, onPick }: Props): React
 function describeRecord({ reed, byGear }: ReedProfile, { id, kind }: Gear): string {
   const here = byGear[kind].find(({ gear }) => gear.id === id)?.usage;
   if (here?.ratings) return `${reed.label} averages ${describeAverage(here)} on it.`;
-  const best = bestPiece(byGear[kind]);
+  const best = findBestRatedGear(byGear[kind]);
   return sentences(
     `Not yet ${here ? 'rated' : 'played'} with ${reed.label}.`,
     best && `On ${best.gear.name} it averages ${describeAverage(best.usage)}.`,

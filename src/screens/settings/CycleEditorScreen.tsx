@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Button } from '../../components/Button';
@@ -29,7 +28,6 @@ export function CycleEditorScreen({ route }: ScreenProps<'CycleEditor'>): ReactN
 }
 
 function CycleEditor({ cycle }: { cycle: Cycle | null }): ReactNode {
-  const navigation = useNavigation();
   const perform = usePerform();
   const ask = useAsk();
   const { form, submit, isDirty } = useDraft(cycleDraft, {
@@ -40,12 +38,7 @@ function CycleEditor({ cycle }: { cycle: Cycle | null }): ReactNode {
     field: { value: steps, onChange: setSteps },
     fieldState,
   } = useController({ control: form.control, name: 'steps' });
-  const allowLeaving = useLeaveGuard(isDirty);
-
-  function leave(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const leaveScreen = useLeaveGuard(isDirty);
 
   function remove({ id, name, reedsBreakingIn }: Cycle): Promise<boolean> {
     return ask({
@@ -56,7 +49,11 @@ function CycleEditor({ cycle }: { cycle: Cycle | null }): ReactNode {
         'This cannot be undone.',
       ),
       choices: [
-        { label: 'Delete', variant: 'danger', onPress: () => perform(deleteCycle, id).then(leave) },
+        {
+          label: 'Delete',
+          variant: 'danger',
+          onPress: () => perform(deleteCycle, id).then(() => leaveScreen()),
+        },
       ],
     });
   }
@@ -77,7 +74,9 @@ function CycleEditor({ cycle }: { cycle: Cycle | null }): ReactNode {
       footer={
         <Button
           label="Save"
-          onPress={() => submit((draft) => perform(saveCycle, draft, cycle?.id).then(leave))}
+          onPress={() =>
+            submit((draft) => perform(saveCycle, draft, cycle?.id).then(() => leaveScreen()))
+          }
         />
       }
     >

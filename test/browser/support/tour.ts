@@ -80,7 +80,7 @@ const REEDS = [
   ['session', ['Back', /rated 1$/], 'Length'],
   ['note', [/^More options for Closing/, 'Edit note'], 'Save'],
   ['edit session', ['Cancel', 'Edit'], 'Mouthpiece'],
-  ['reed picker', [/^Reed:/], 'Show more reeds'],
+  ['reed picker', [/^Reed:/], 'Choose a reed'],
 ];
 
 const PLAYING = [
