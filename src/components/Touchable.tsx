@@ -54,9 +54,9 @@ export function Touchable({
       onPress={(event) => void press(event)}
       style={({ pressed }) => [
         styles.target,
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
     />
   );

@@ -9,6 +9,7 @@ import { recoverPendingTakes } from './recordings';
 export interface Unfinished {
   sessionId: string;
   needs: 'ending' | 'rating';
+  noteDraft?: string;
 }
 
 /** Must run only once per process: it deletes temporary files, including those in use. */
@@ -16,7 +17,10 @@ export async function launch(services: Services): Promise<Unfinished | null> {
   await clearLeftovers(services);
   const { repository } = services;
   const [running] = await repository.read((db) => db.sessions.list({ where: RUNNING }));
-  if (running) return { sessionId: running.id, needs: 'ending' };
+  if (running) {
+    const pendingNote = await repository.read((db) => db.pendingNotes.get(running.id));
+    return { sessionId: running.id, needs: 'ending', noteDraft: pendingNote?.text };
+  }
 
   const [unrated] = await repository.read((db) => db.pendingRatings.list());
   if (!unrated) return null;

@@ -1,6 +1,6 @@
 import { checked } from '../helpers/errors';
 import { notBefore } from '../helpers/sessionTimes';
-import { getSession } from '../queries/sessions';
+import { getSession, readRunningSession } from '../queries/sessions';
 import { noteDraft } from '../types/drafts';
 import type { Session, SessionNote } from '../types/records';
 import type { Services } from '../types/services';
@@ -12,9 +12,18 @@ export function newNote({ now, newId }: Services, session: Session, text: string
 }
 
 export function addNote(services: Services, sessionId: string, text: string): Promise<void> {
-  return services.repository.transaction(async (db) =>
-    db.sessionNotes.save([newNote(services, await getSession(db, sessionId), text)]),
-  );
+  return services.repository.transaction(async (db) => {
+    await db.sessionNotes.save([newNote(services, await getSession(db, sessionId), text)]);
+    await db.pendingNotes.delete({ id: sessionId });
+  });
+}
+
+/** Stores `text` without validation. A no-op when no session is running. */
+export function saveNoteDraft({ repository }: Services, text: string): Promise<void> {
+  return repository.transaction(async (db) => {
+    const running = await readRunningSession(db);
+    if (running) await db.pendingNotes.save([{ id: running.session.id, text }]);
+  });
 }
 
 export function editNote({ repository }: Services, noteId: string, text: string): Promise<void> {

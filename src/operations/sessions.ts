@@ -57,6 +57,7 @@ export function endSession(
     const ended: Session = { ...session, ...ending, state: 'ended' };
     await db.sessions.save([ended]);
     if (unaddedNote.trim()) await db.sessionNotes.save([newNote(services, ended, unaddedNote)]);
+    await db.pendingNotes.delete({ id: sessionId });
     await db.pendingRatings.delete({});
     await db.pendingRatings.save([{ id: sessionId }]);
     return ended;

@@ -6,11 +6,13 @@ export interface PendingTake {
   startedAt: string;
 }
 
-/** The player's records, and three tables of unfinished business that stay out of backups. */
+/** The player's records, plus the crash-recovery tables, which are excluded from backups. */
 export interface Rows extends Records {
   /** Sessions that have ended but are still to be offered a rating, by session id. */
   pendingRatings: { id: string };
-  /** Takes that have started but are not recordings yet. */
+  /** The running session's unsubmitted note, by session id. */
+  pendingNotes: { id: string; text: string };
+  /** Takes that have started but have no `recordings` row yet. */
   pendingTakes: PendingTake;
   /** Audio files that no recording owns and that are safe to delete, by file name. */
   looseAudio: { id: string };
@@ -21,12 +23,14 @@ export type TableName = keyof Rows;
 export const TABLE_NAMES: TableName[] = [
   ...LOG_TABLES,
   'pendingRatings',
+  'pendingNotes',
   'pendingTakes',
   'looseAudio',
 ];
 
 export function columnsOf(table: TableName): string[] {
   if (table === 'pendingRatings' || table === 'looseAudio') return ['id'];
+  if (table === 'pendingNotes') return ['id', 'text'];
   if (table === 'pendingTakes') return ['id', 'sessionId', 'startedAt'];
   return Object.keys(RECORD_SCHEMAS[table].shape);
 }
@@ -56,4 +60,5 @@ export const REFERENCES: References = {
   sessionNotes: { sessionId: 'sessions' },
   recordings: { sessionId: 'sessions', reedId: 'reeds' },
   pendingRatings: { id: 'sessions' },
+  pendingNotes: { id: 'sessions' },
 };

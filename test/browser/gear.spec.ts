@@ -256,3 +256,21 @@ test('a history keeps its loaded pages after a session is edited', async ({ play
   await player.tap('Back');
   await expect(player.control(/rated 7$/)).toHaveCount(31);
 });
+
+test('correcting the instrument replaces a mouthpiece that no longer fits', async ({
+  player,
+  given,
+}) => {
+  given.instrument('Mark VI', 'saxophone', 'tenor');
+  given.mouthpiece('Link', 'saxophone', 'tenor');
+  given.ratings(given.reed('A', { instrumentType: 'saxophone' }), [8], {
+    instrumentId: given.instrument('YAS-62', 'saxophone', 'alto').id,
+    mouthpieceId: given.mouthpiece('Meyer', 'saxophone', 'alto').id,
+  });
+  await player.restore(given);
+  await player.open('Reeds', 'A');
+  await player.taps(/rated 8$/, 'Edit');
+  await player.pick('Instrument', 'Mark VI');
+  await player.tap('Save');
+  await player.seesControl('Mouthpiece: Link');
+});

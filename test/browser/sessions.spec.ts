@@ -75,7 +75,9 @@ test.describe('during a session', () => {
       const roles = new Set();
       await pause(1500);
       new MutationObserver((changes) =>
-        changes.forEach(({ target }) => roles.add(target.parentElement.role)),
+        changes.forEach(({ target }) =>
+          roles.add((target instanceof Element ? target : target.parentElement).role),
+        ),
       ).observe(document.body, {
         subtree: true,
         childList: true,
@@ -182,4 +184,12 @@ test('a session across a daylight-saving change keeps its times when its rating 
   await player.sees('Started 1:40');
   await player.taps('Back', 'Back');
   expect((await player.export()).log.sessions).toEqual([{ ...session, rating: 9 }]);
+});
+
+test('saving a session that has no set shows a confirmation', async ({ player, given }) => {
+  given.reed('A');
+  await player.restore(given);
+  await player.taps('Start session', 'Start');
+  await player.finish(8);
+  await player.sees('Session saved under A');
 });

@@ -159,3 +159,30 @@ test('the system’s way back closes a dialog, and not the screen under it', asy
   await settle();
   await expectText('How was V12 1?');
 });
+
+describe('after a process kill during a session', () => {
+  async function restartApp() {
+    screen.unmount();
+    jest.clearAllTimers();
+    await open();
+  }
+
+  beforeEach(async () => {
+    await openLiveSession();
+    await tap('Add note');
+    fireEvent.changeText(screen.getByLabelText('Note'), 'Half a thought');
+    await settle(1000);
+  });
+
+  test('an unsubmitted note is restored to its field', async () => {
+    await restartApp();
+    expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Half a thought');
+  });
+
+  test('a submitted note is not saved a second time', async () => {
+    await tap('Add note');
+    await restartApp();
+    await tap('End');
+    expect((await logOf(phone)).sessionNotes).toMatchObject([{ text: 'Half a thought' }]);
+  });
+});

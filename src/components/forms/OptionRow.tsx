@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { spoken } from '../../helpers/wording/text';
 import { Icon } from '../Icon';
 import { rowStyle, RowText } from '../Row';
@@ -29,9 +30,13 @@ export function OptionRow({ role, checked, title, subtitle, ...props }: Props): 
       aria-checked={checked}
       label={spoken(title, subtitle)}
       repeatable={role === 'checkbox'}
-      style={rowStyle}
+      style={[rowStyle, styles.opaque]}
     >
-      <OptionMark role={role} checked={checked} />
+      {props.disabled ? (
+        <Icon name="cancel" tone="muted" />
+      ) : (
+        <OptionMark role={role} checked={checked} />
+      )}
       <RowText title={title} subtitle={subtitle} />
     </Touchable>
   );
@@ -40,3 +45,8 @@ export function OptionRow({ role, checked, title, subtitle, ...props }: Props): 
 export function OptionMark({ role, checked }: MarkProps): ReactNode {
   return <Icon name={MARKS[role][checked ? 'on' : 'off']} tone={checked ? 'primary' : 'muted'} />;
 }
+
+const styles = StyleSheet.create({
+  // A disabled row's subtitle states why it is disabled, so it keeps full contrast.
+  opaque: { opacity: 1 },
+});

@@ -8,6 +8,7 @@ import { SIZES, type InstrumentType } from '../../types/instruments';
 import { Chips } from '../forms/Chips';
 import { FormText } from '../forms/TextField';
 import { Section } from '../Section';
+import { Caption } from '../Text';
 import { TypeField } from './TypeField';
 
 const EXAMPLES: Record<InstrumentType, ByKind<string | undefined>> = {
@@ -58,6 +59,7 @@ export function GearFields<Output>({ kind, control, brief }: Props<Output>): Rea
             value={size ?? null}
             onChange={setSize}
           />
+          <Caption>If you play more than one size, this keeps the gear of each apart.</Caption>
         </Section>
       )}
       {!brief && <FormText control={control} name="notes" label="Notes" multiline />}

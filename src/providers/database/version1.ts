@@ -121,6 +121,10 @@ CREATE INDEX recordingsBySession ON recordings (sessionId);
 CREATE INDEX recordingsByReed ON recordings (reedId);
 
 CREATE TABLE pendingRatings (id TEXT PRIMARY KEY REFERENCES sessions ON DELETE CASCADE) STRICT;
+CREATE TABLE pendingNotes (
+  id TEXT PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
+  text TEXT NOT NULL
+) STRICT;
 CREATE TABLE pendingTakes (
   id TEXT PRIMARY KEY,
   sessionId TEXT NOT NULL,

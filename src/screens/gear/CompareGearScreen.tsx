@@ -32,7 +32,7 @@ export function CompareGearScreen({ route }: ScreenProps<'CompareGear'>): ReactN
           <>
             <PageTitle
               title={`${pair.gear.name} or ${pair.against.name}?`}
-              subtitle="Only reeds rated on both count, so a good box favours neither."
+              subtitle="Only reeds rated on both count, so better reeds cannot flatter either one."
             />
             {pair.comparison ? (
               <Verdict {...pair} comparison={pair.comparison} />
@@ -56,7 +56,7 @@ function Verdict(pair: SideBySide & { comparison: Comparison }): ReactNode {
           stats={[
             { name: 'Difference', value: signed(comparison.difference) },
             { name: 'Reeds', value: formatNumber(comparison.reeds) },
-            { name: 'Higher on', value: formatNumber(comparison.higherOn) },
+            { name: 'Higher on it', value: formatNumber(comparison.higherOn) },
           ]}
         />
       </Card>

@@ -153,7 +153,10 @@ function Rivals({ gear: { kind, id }, rivals }: GearDetail): ReactNode {
         renderRow={({ gear, comparison }) => (
           <Row
             key={gear.id}
-            title={comparison ? describeDifference(comparison, gear) : `Compare with ${gear.name}`}
+            title={sentences(
+              comparison ? describeDifference(comparison, gear) : `Compare with ${gear.name}`,
+              gear.retiredAt && '(retired)',
+            )}
             subtitle={comparison ? describeEvidence(comparison) : 'No reed rated on both yet'}
             value={<Icon name="swap-horizontal" tone="primary" />}
             onPress={() => navigation.push('CompareGear', { kind, id, againstId: gear.id })}

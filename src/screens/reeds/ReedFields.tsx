@@ -1,22 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { LinkButton } from '../../components/Button';
-import { Chips } from '../../components/forms/Chips';
 import { DateField } from '../../components/forms/DateField';
 import { FormText } from '../../components/forms/TextField';
 import { EDITED } from '../../components/forms/useDraft';
 import { GearPicker } from '../../components/gear/GearPicker';
 import { TypeField } from '../../components/gear/TypeField';
-import { Section } from '../../components/Section';
-import { Caption } from '../../components/Text';
 import { kindsFor, rigOf, typesAgree } from '../../helpers/gearFit';
 import { gearNoun } from '../../helpers/wording/gear';
 import type { Cycle } from '../../queries/cycles';
 import type { ReedDraft } from '../../types/drafts';
 import { GEAR_KINDS, GEAR_LINKS, type Kit } from '../../types/gear';
 import type { InstrumentType } from '../../types/instruments';
-import type { Navigation } from '../../types/routes';
+import { CycleField } from './CycleField';
 
 interface Props<Output> {
   form: UseFormReturn<ReedDraft, unknown, Output>;
@@ -25,7 +20,6 @@ interface Props<Output> {
 }
 
 export function ReedFields<Output>({ form, kit, cycles }: Props<Output>): ReactNode {
-  const navigation = useNavigation<Navigation>();
   const { control, setValue } = form;
   const [type, purchasedOn = null, instrumentId = null, mouthpieceId = null, cycleId = null] =
     useWatch({
@@ -39,8 +33,6 @@ export function ReedFields<Output>({ form, kit, cycles }: Props<Output>): ReactN
       ],
     });
   const rig = rigOf(type, { instrumentId, mouthpieceId }, kit);
-  const startsBreakIn =
-    cycleId !== null && cycleId !== form.formState.defaultValues?.breakInCycleId;
 
   function changeType(next: InstrumentType): void {
     setValue('instrumentType', next, EDITED);
@@ -76,23 +68,12 @@ export function ReedFields<Output>({ form, kit, cycles }: Props<Output>): ReactN
           onPick={(gear) => setValue(GEAR_LINKS[kind].reedDefault, gear?.id ?? null, EDITED)}
         />
       ))}
-      <Section
-        title="Break-in cycle"
-        action={<LinkButton text="New cycle" onPress={() => navigation.push('CycleEditor', {})} />}
-      >
-        <Chips
-          label="Break-in cycle"
-          chips={[
-            { value: null, label: 'None' },
-            ...cycles.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={cycleId}
-          onChange={(id) => setValue('breakInCycleId', id, EDITED)}
-        />
-        {startsBreakIn && (
-          <Caption>The reed starts at step 1, and becomes active after the last.</Caption>
-        )}
-      </Section>
+      <CycleField
+        cycles={cycles}
+        value={cycleId}
+        savedValue={form.formState.defaultValues?.breakInCycleId ?? null}
+        onChange={(id) => setValue('breakInCycleId', id, EDITED)}
+      />
       <FormText control={control} name="notes" label="Notes" multiline />
     </>
   );

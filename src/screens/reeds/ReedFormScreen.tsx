@@ -48,7 +48,7 @@ function ReedForm({ route, navigation, data }: Props & { data: ReedFormData }): 
     const { nextLabel } = await store(draft);
     form.reset({ ...form.getValues(), label: nextLabel });
     setAdded(added + 1);
-    notify(`${draft.label} added. Next is ${nextLabel}.`);
+    notify(`Added “${draft.label}”. Next is “${nextLabel}”.`);
   }
 
   return (

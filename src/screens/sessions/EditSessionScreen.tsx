@@ -10,7 +10,8 @@ import { Header } from '../../components/Header';
 import { Loaded, LoadedScreen } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { kindsFor, rigOf } from '../../helpers/gearFit';
+import { gearIdsOf, kindsFor, rigOf } from '../../helpers/gearFit';
+import { prefillGear, withInstrumentPicked } from '../../helpers/gearPrefill';
 import { formatDuration } from '../../helpers/wording/time';
 import { correctSession } from '../../operations/sessions';
 import type { SessionDetail } from '../../queries/sessions';
@@ -18,7 +19,7 @@ import { api } from '../../store/api';
 import { usePerform } from '../../store/hooks';
 import { correctionDraft } from '../../types/drafts';
 import { minutes, typedMinutes } from '../../types/fields';
-import { GEAR_LINKS } from '../../types/gear';
+import type { Gear, Kit } from '../../types/gear';
 import type { ScreenProps } from '../../types/routes';
 import { RatingPicker } from './RatingPicker';
 import { ReedPicker } from './ReedPicker';
@@ -54,6 +55,18 @@ function EditSession({ route, detail }: Props & { detail: SessionDetail }): Reac
   const leaveScreen = useLeaveGuard(isDirty);
   const kitQuery = api.useKitQuery();
   const { data: profile } = api.useReedProfileQuery(reedId);
+
+  function selectInstrument(instrument: Gear | null, kit: Kit): void {
+    if (!profile || (instrument?.id ?? null) === instrumentId) return;
+    const picks = withInstrumentPicked({ mouthpiece: mouthpieceId }, instrument, kit);
+    const gearIds = gearIdsOf(prefillGear({ ...profile, kit, setInstrumentId: null }, picks).rig);
+    setValue('instrumentId', gearIds.instrumentId, EDITED);
+    setValue('mouthpieceId', gearIds.mouthpieceId, EDITED);
+  }
+
+  function selectMouthpiece(mouthpiece: Gear | null): void {
+    setValue('mouthpieceId', mouthpiece?.id ?? null, EDITED);
+  }
 
   async function save({
     newMinutes,
@@ -114,7 +127,9 @@ function EditSession({ route, detail }: Props & { detail: SessionDetail }): Reac
               kind={kind}
               rig={rig}
               kit={kit}
-              onPick={(gear) => setValue(GEAR_LINKS[kind].session, gear?.id ?? null, EDITED)}
+              onPick={(gear) =>
+                kind === 'instrument' ? selectInstrument(gear, kit) : selectMouthpiece(gear)
+              }
             />
           ));
         }}

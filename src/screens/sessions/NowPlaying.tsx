@@ -13,17 +13,18 @@ import { EditableLine } from './EditableLine';
 
 /** At this share of the screen's width, even "16:00:00" fits on one line. */
 const DIGIT_SIZE_PER_WIDTH = 0.19;
+/** In a shorter window, `ReedArt` would push the note field and the recording timer off screen. */
+const MIN_HEIGHT_FOR_ART = 700;
 
 export function NowPlaying({ session, reed, rig }: HistoryEntry): ReactNode {
   const navigation = useNavigation<Navigation>();
-  const fontSize = Math.min(
-    TYPE.timer.fontSize,
-    useWindowDimensions().width * DIGIT_SIZE_PER_WIDTH,
-  );
+  const { width, height, fontScale } = useWindowDimensions();
+  const fontSize = Math.min(TYPE.timer.fontSize, width * DIGIT_SIZE_PER_WIDTH);
+  const showsArt = height / fontScale >= MIN_HEIGHT_FOR_ART;
   return (
     <View style={styles.stage}>
-      <ReedArt type={reed.instrumentType} height={112} />
-      <Text role="heading" variant="title" centered style={styles.label}>
+      {showsArt && <ReedArt type={reed.instrumentType} height={112} />}
+      <Text role="heading" variant="title" centered style={showsArt && styles.label}>
         {reed.label}
       </Text>
       <EditableLine

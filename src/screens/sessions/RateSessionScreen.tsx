@@ -22,6 +22,7 @@ import { leaveUnrated, rateSession } from '../../operations/sessions';
 import type { SessionDetail } from '../../queries/sessions';
 import { api } from '../../store/api';
 import { usePerform } from '../../store/hooks';
+import { notify } from '../../store/notices';
 import { verdictDraft } from '../../types/drafts';
 import { typedMinutes } from '../../types/fields';
 import type { Navigation, ScreenProps } from '../../types/routes';
@@ -70,6 +71,8 @@ function RateSession({ session, reed, rig, step }: SessionDetail): ReactNode {
       newMinutes: asksForLength ? verdict.newMinutes : null,
       breakInStepCompleted: isStepDone ? step?.number : null,
     });
+    // Home shows a save only by advancing the session's set.
+    if (!session.setId) notify(`Session saved under ${reed.label}`);
     leaveScreen(() => navigation.popTo('Tabs', { screen: 'Rotations' }));
   }
 

@@ -22,7 +22,7 @@ const ORIGINS: Record<PrefillSource, string> = {
   set: 'Last used in this set',
   instrument: 'Last used on this instrument',
   recent: 'Used most recently',
-  only: 'Your only one',
+  only: 'The only one that fits',
 };
 
 interface Props {
