@@ -1,16 +1,28 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 const INITIAL_LIMIT = 8;
 const PAGE_SIZE = 24;
+
+interface Options {
+  initialLimit?: number;
+  /** The limit returns to `initialLimit` when this value changes. */
+  resetKey?: string;
+}
 
 interface Pagination {
   limit: number;
   loadNextPage: () => void;
 }
 
-/** The row limit of a list query. It resets to `initialLimit` when `listKey` changes. */
-export function usePagination(listKey: string, initialLimit = INITIAL_LIMIT): Pagination {
-  const [state, setState] = useState({ listKey, limit: initialLimit });
-  const limit = state.listKey === listKey ? state.limit : initialLimit;
-  return { limit, loadNextPage: () => setState({ listKey, limit: limit + PAGE_SIZE }) };
+export function usePagination({
+  initialLimit = INITIAL_LIMIT,
+  resetKey,
+}: Options = {}): Pagination {
+  const [state, setState] = useState({ resetKey, limit: initialLimit });
+  const limit = state.resetKey === resetKey ? state.limit : initialLimit;
+  const loadNextPage = useCallback(
+    () => setState({ resetKey, limit: limit + PAGE_SIZE }),
+    [resetKey, limit],
+  );
+  return { limit, loadNextPage };
 }

@@ -1,6 +1,7 @@
 import type { RatingTally, RatingTotal } from '../types/repository';
 import { RECENT } from './ratings';
 
+export type Comparator<Item> = (a: Item, b: Item) => number;
 export type ReedSort = 'name' | 'average' | 'trailing3';
 
 /** Lower than any rating, so that a missing figure sorts last. */
@@ -50,14 +51,23 @@ export function selectTopReeds<Item extends { id: string; label: string }>(
   tallies: ReadonlyMap<string, RatingTally>,
   limit: number,
 ): Item[] {
-  const scored = reeds
-    .map((reed) => ({ reed, figure: sortFigure(tallies.get(reed.id), sort) }))
-    .sort((a, b) => b.figure - a.figure);
-  // Collation dominates the cost, so it runs only on reeds that can rank within `limit`.
-  const threshold = scored[limit - 1]?.figure ?? MISSING;
-  return scored
-    .filter(({ figure }) => figure >= threshold)
+  const scored = reeds.map((reed) => ({ reed, figure: sortFigure(tallies.get(reed.id), sort) }));
+  return selectTopWithTies(scored, (a, b) => b.figure - a.figure, limit)
     .sort((a, b) => b.figure - a.figure || compareNames(a.reed.label, b.reed.label))
     .slice(0, limit)
     .map(({ reed }) => reed);
+}
+
+/**
+ * Returns the first `limit` of `items`, plus any that tie with the last of those. A costly
+ * tie-break, such as collating labels, then needs to run on these alone.
+ */
+export function selectTopWithTies<Item>(
+  items: readonly Item[],
+  compareItems: Comparator<Item>,
+  limit: number,
+): Item[] {
+  const sorted = [...items].sort(compareItems);
+  const lastIncluded = sorted[limit - 1];
+  return lastIncluded ? sorted.filter((item) => compareItems(item, lastIncluded) <= 0) : sorted;
 }

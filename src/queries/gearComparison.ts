@@ -1,52 +1,56 @@
 import { compare, pairUp, type Comparison, type Pairing } from '../helpers/gearComparison';
-import { compareNames, trueFirst } from '../helpers/ordering';
 import type { Gear, GearRef } from '../types/gear';
-import type { Reader } from '../types/repository';
+import type { Reader, Usage } from '../types/repository';
 import { getGear, playedOn } from './gear';
-import { rankReeds, type ReedUsage } from './gearDetail';
+import { rankReeds } from './gearDetail';
+import type { Page } from './paging';
+import { readRankedPage, type ReedName } from './reedRanking';
 
-type ReedName = ReedUsage['reed'];
+export type ReedPairing = Pairing & { reed: ReedName };
 
 export interface SideBySide {
   gear: Gear;
   against: Gear;
   comparison: Comparison | null;
-  pairings: (Pairing & { reed: ReedName })[];
+  pairings: Page<ReedPairing>;
   /** One session that would give the two a reed in common. */
   toPlay: { reed: ReedName; on: Gear } | null;
 }
 
 export async function readSideBySide(
   db: Reader,
-  { againstId, ...ref }: GearRef & { againstId: string },
+  { againstId, reedLimit, ...ref }: GearRef & { againstId: string; reedLimit: number },
 ): Promise<SideBySide> {
   const gear = await getGear(db, ref);
   const against = await getGear(db, { kind: ref.kind, id: againstId });
   const onGear = await db.sums.usageBy('reedId', playedOn(gear));
   const onAgainst = await db.sums.usageBy('reedId', playedOn(against));
-  const pairs = new Map(pairUp(onGear, onAgainst).map((pair) => [pair.reedId, pair]));
-  const reeds = await rankReeds(db, onGear);
 
-  const pairings = reeds
-    .flatMap(({ reed }) => {
-      const pair = pairs.get(reed.id);
-      return pair ? [{ ...pair, reed }] : [];
-    })
-    .sort(
-      (a, b) =>
-        trueFirst(a.reed.status !== 'retired', b.reed.status !== 'retired') ||
-        compareNames(a.reed.label, b.reed.label),
-    );
-  const comparison = compare(pairings);
+  const allPairings = pairUp(onGear, onAgainst);
+  const pairings = await readRankedPage(
+    db,
+    allPairings,
+    (a, b) => countRatings(b) - countRatings(a),
+    reedLimit,
+  );
+  const comparison = compare(allPairings);
   const toPlay = comparison
     ? null
-    : (bridge(reeds, against) ?? bridge(await rankReeds(db, onAgainst), gear));
+    : ((await suggestSession(db, onGear, against)) ?? (await suggestSession(db, onAgainst, gear)));
   return { gear, against, comparison, pairings, toPlay };
 }
 
-function bridge(playedOnOne: readonly ReedUsage[], other: Gear): SideBySide['toPlay'] {
-  const best = playedOnOne.find(
-    ({ reed, usage }) => reed.status !== 'retired' && usage.ratings > 0,
-  );
-  return best && !other.retiredAt ? { reed: best.reed, on: other } : null;
+function countRatings({ on, against }: Pairing): number {
+  return on.ratings + against.ratings;
+}
+
+/** Pairs the top-ranked reed in `usageByReed` with `gear`, unless either cannot be played. */
+async function suggestSession(
+  db: Reader,
+  usageByReed: ReadonlyMap<string, Usage>,
+  gear: Gear,
+): Promise<SideBySide['toPlay']> {
+  const [best] = (await rankReeds(db, usageByReed, 1)).items;
+  if (!best || best.reed.status === 'retired' || best.usage.ratings === 0) return null;
+  return gear.retiredAt ? null : { reed: best.reed, on: gear };
 }

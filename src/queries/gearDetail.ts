@@ -1,21 +1,22 @@
 import { sum } from '../helpers/collections';
 import { compare, pairUp, type Comparison } from '../helpers/gearComparison';
 import { typesAgree } from '../helpers/gearFit';
-import { compareNames, compareRanks, trueFirst } from '../helpers/ordering';
+import { compareNames, compareRanks } from '../helpers/ordering';
 import { GEAR_LINKS, type Gear, type GearRef, type GearUsage } from '../types/gear';
-import type { Reed } from '../types/records';
-import { ENDED, SESSION_ORDER, type Reader, type Usage, type Where } from '../types/repository';
+import { ENDED, SESSION_ORDER, type Reader, type Usage } from '../types/repository';
 import { getGear, listGear, playedOn, rankGear } from './gear';
+import type { Page } from './paging';
+import { joinReeds, readRankedPage, type ReedName } from './reedRanking';
 
 export interface ReedUsage {
-  reed: Pick<Reed, 'id' | 'label' | 'status'>;
+  reed: ReedName;
   usage: Usage;
 }
 
 export interface GearDetail extends GearUsage {
   firstPlayedAt: string | null;
   lastPlayedAt: string | null;
-  reeds: ReedUsage[];
+  reeds: Page<ReedUsage>;
   partners: GearUsage[];
   rivals: { gear: Gear; comparison: Comparison | null }[];
   /** How many reeds have it as their default. */
@@ -29,7 +30,10 @@ export interface FillIn {
   reeds: ReedUsage[];
 }
 
-export async function readGearDetail(db: Reader, ref: GearRef): Promise<GearDetail> {
+export async function readGearDetail(
+  db: Reader,
+  { reedLimit, ...ref }: GearRef & { reedLimit: number },
+): Promise<GearDetail> {
   const gear = await getGear(db, ref);
   const links = GEAR_LINKS[gear.kind];
   const byReed = await db.sums.usageBy('reedId', playedOn(gear));
@@ -43,7 +47,7 @@ export async function readGearDetail(db: Reader, ref: GearRef): Promise<GearDeta
     usage: addUp([...byReed.values()]),
     firstPlayedAt: first?.startedAt ?? null,
     lastPlayedAt: last?.endedAt ?? null,
-    reeds: await rankReeds(db, byReed),
+    reeds: await rankReeds(db, byReed, reedLimit),
     partners: partners.sort((a, b) => b.usage.seconds - a.usage.seconds),
     rivals: await compareWithRivals(db, gear, byReed),
     reedDefaults: await db.reeds.count({ [links.reedDefault]: gear.id }),
@@ -57,31 +61,26 @@ export async function readFillIn(db: Reader, ref: GearRef): Promise<FillIn> {
   return { gear, reeds: reeds.sort((a, b) => compareNames(a.reed.label, b.reed.label)) };
 }
 
-/** Current reeds before retired ones, each by their average. */
-export async function rankReeds(
+export function rankReeds(
   db: Reader,
-  usages: ReadonlyMap<string, Usage>,
-  where?: Where<Reed>,
-): Promise<ReedUsage[]> {
-  const reeds = await db.reeds.listColumns(['id', 'label', 'status'], {
-    where: { ...where, id: [...usages.keys()] },
-  });
-  return reeds
-    .flatMap((reed) => {
-      const usage = usages.get(reed.id);
-      return usage ? [{ reed, usage }] : [];
-    })
-    .sort(
-      (a, b) =>
-        trueFirst(a.reed.status !== 'retired', b.reed.status !== 'retired') ||
-        compareRanks(a.usage, b.usage) ||
-        compareNames(a.reed.label, b.reed.label),
-    );
+  usageByReed: ReadonlyMap<string, Usage>,
+  limit: number,
+): Promise<Page<ReedUsage>> {
+  return readRankedPage(
+    db,
+    listUsages(usageByReed),
+    (a, b) => compareRanks(a.usage, b.usage),
+    limit,
+  );
 }
 
 async function listReedsToFill(db: Reader, { kind, type }: Gear): Promise<ReedUsage[]> {
-  const usages = await db.sums.usageBy('reedId', { [GEAR_LINKS[kind].session]: null });
-  return rankReeds(db, usages, { instrumentType: type });
+  const usageByReed = await db.sums.usageBy('reedId', { [GEAR_LINKS[kind].session]: null });
+  return joinReeds(db, listUsages(usageByReed), { instrumentType: type });
+}
+
+function listUsages(usageByReed: ReadonlyMap<string, Usage>): { reedId: string; usage: Usage }[] {
+  return [...usageByReed].map(([reedId, usage]) => ({ reedId, usage }));
 }
 
 async function compareWithRivals(

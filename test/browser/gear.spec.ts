@@ -274,3 +274,28 @@ test('correcting the instrument replaces a mouthpiece that no longer fits', asyn
   await player.tap('Save');
   await player.seesControl('Mouthpiece: Link');
 });
+
+test.describe('with ten reeds rated on two mouthpieces', () => {
+  test.beforeEach(async ({ player, given }) => {
+    const mouthpieces = [given.mouthpiece('M30'), given.mouthpiece('BD5')];
+    for (let number = 1; number <= 10; number++) {
+      const reed = given.reed(`V12 ${number}`);
+      for (const { id } of mouthpieces) given.ratings(reed, [8], { mouthpieceId: id });
+    }
+    await player.restore(given);
+    await player.open('Gear', 'M30');
+  });
+
+  test('Gear Detail loads the remaining reeds on request', async ({ player }) => {
+    await expect(player.control(/^V12/)).toHaveCount(6);
+    await player.tap('Show more reeds');
+    await expect(player.control(/^V12/)).toHaveCount(10);
+  });
+
+  test('the comparison loads the remaining reeds on request', async ({ player }) => {
+    await player.tap(/^Level with BD5, 10 reeds/);
+    await expect(player.control(/^V12/)).toHaveCount(8);
+    await player.tap('Show more reeds');
+    await expect(player.control(/^V12/)).toHaveCount(10);
+  });
+});

@@ -18,7 +18,7 @@ beforeAll(async () => {
   await restoreZip(phone, fixture('backups/doubler.zip'));
   log = await logOf(phone);
   const gear = Object.values(await read(phone, listAllGear)).flat();
-  gearNamed = (name) => gear.find((piece) => piece.name === name);
+  gearNamed = (name) => ({ ...gear.find((piece) => piece.name === name), reedLimit: 6 });
 });
 
 test.each(Object.entries(expected.counts))('%s: %i', (table, count) => {

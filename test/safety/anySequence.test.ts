@@ -75,7 +75,9 @@ async function expectNaiveFigures(phone, log) {
   }
   for (const { id } of log.mouthpieces) {
     const sessions = endedInOrder(log, ({ mouthpieceId }) => mouthpieceId === id);
-    expect((await read(phone, readGearDetail, { kind: 'mouthpiece', id })).usage).toMatchObject({
+    expect(
+      (await read(phone, readGearDetail, { kind: 'mouthpiece', id, reedLimit: 6 })).usage,
+    ).toMatchObject({
       seconds: total(sessions.map(({ durationSec }) => durationSec)),
       ratingSum: total(ratingsOf(sessions)),
     });

@@ -41,8 +41,16 @@ test('the daily loop uses an index lookup for every session and recording query'
 test('gear totals use a covering index', async () => {
   const plan = await explainQueries(async (phone) => {
     await read(phone, readGearShelf);
-    await read(phone, readGearDetail, { kind: 'instrument', id: log.instruments[0].id });
-    await read(phone, readGearDetail, { kind: 'mouthpiece', id: log.mouthpieces[0].id });
+    await read(phone, readGearDetail, {
+      kind: 'instrument',
+      id: log.instruments[0].id,
+      reedLimit: 6,
+    });
+    await read(phone, readGearDetail, {
+      kind: 'mouthpiece',
+      id: log.mouthpieces[0].id,
+      reedLimit: 6,
+    });
   });
   const aggregateSteps = plan.filter(
     ({ sql, detail }) => sql.includes('GROUP BY') && detail.includes('sessions'),

@@ -37,7 +37,7 @@ export function ReedChecklist({ items, chosenIds, onChange, children }: Props): 
       <LongRowCard
         items={items}
         noun="reeds"
-        firstRows={40}
+        initialLimit={40}
         renderRow={({ id, ...item }) => (
           <OptionRow
             key={id}

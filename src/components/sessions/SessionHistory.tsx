@@ -18,7 +18,7 @@ import { usePagination } from '../usePagination';
 
 /** The sessions of one reed or one piece of gear, newest first, a page at a time. */
 export function SessionHistory(owner: HistoryOwner): ReactNode {
-  const { limit, loadNextPage } = usePagination(owner.id);
+  const { limit, loadNextPage } = usePagination();
   const query = api.useHistoryQuery({ ...owner, limit }, useWhileShown());
   return (
     <Section title="Sessions">

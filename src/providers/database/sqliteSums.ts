@@ -2,22 +2,36 @@ import type { Session } from '../../types/records';
 import { ENDED, NOT_NULL, SESSION_ORDER } from '../../types/repository';
 import type { RatingTally, SessionSums, Usage } from '../../types/repository';
 import type { SqlDriver, SqlValue } from '../../types/sql';
+import { columnsOf } from '../../types/tables';
 import { conditionOf, orderOf } from './clauses';
 
 const NEWEST_FIRST = orderOf(SESSION_ORDER, true);
 
+const RATING_TOTAL_FIELDS = `'ratings', count(rating), 'ratingSum', ifnull(sum(rating), 0)`;
+const SESSION_FIELDS = columnsOf('sessions')
+  .map((column) => `'${column}', latest.${column}`)
+  .join();
+
 export function sqliteSums(driver: SqlDriver): SessionSums {
+  /**
+   * `sql` selects `owner` and a JSON object named `fields`. The result crosses the native bridge
+   * as one JSON string, because converting it row by row costs as much as the query.
+   */
   async function queryMap<Row>(sql: string, params: SqlValue[]): Promise<Map<string, Row>> {
-    const rows = await driver.query<{ owner: string }>(sql, params);
-    return new Map(rows.map(({ owner, ...row }) => [owner, row as Row]));
+    const [result] = await driver.query<{ entries: string }>(
+      `SELECT json_group_array(json_array(owner, json(fields))) AS entries FROM (${sql})`,
+      params,
+    );
+    return new Map(JSON.parse(result?.entries ?? '[]') as [string, Row][]);
   }
 
   return {
     usageBy(link, where) {
       const { sql, params } = conditionOf({ [link]: NOT_NULL, ...where, state: 'ended' });
       return queryMap<Usage>(
-        `SELECT ${link} AS owner, count(*) AS sessions, total(durationSec) AS seconds,
-                count(rating) AS ratings, total(rating) AS ratingSum
+        `SELECT ${link} AS owner, json_object(
+           'sessions', count(*), 'seconds', sum(durationSec), ${RATING_TOTAL_FIELDS}
+         ) AS fields
          FROM sessions WHERE ${sql} GROUP BY ${link}`,
         params,
       );
@@ -26,10 +40,11 @@ export function sqliteSums(driver: SqlDriver): SessionSums {
     latestBy(link, ids, where) {
       const { sql, params } = conditionOf({ ...where, ...ENDED });
       return queryMap<Session>(
-        `SELECT wanted.value AS owner, latest.*
-         FROM json_each(?) AS wanted CROSS JOIN sessions AS latest
+        `SELECT requested.value AS owner, json_object(${SESSION_FIELDS}) AS fields
+         FROM json_each(?) AS requested CROSS JOIN sessions AS latest
          WHERE latest.rowid = (
-           SELECT rowid FROM sessions WHERE ${link} = wanted.value AND ${sql} ${NEWEST_FIRST} LIMIT 1
+           SELECT rowid FROM sessions
+           WHERE ${link} = requested.value AND ${sql} ${NEWEST_FIRST} LIMIT 1
          )`,
         [JSON.stringify(ids), ...params],
       );
@@ -39,12 +54,12 @@ export function sqliteSums(driver: SqlDriver): SessionSums {
       const rated = conditionOf({ rating: NOT_NULL, ...ENDED }).sql;
       const { sql, params } = conditionOf({ reedId: reedIds });
       return queryMap<RatingTally>(
-        `SELECT reedId AS owner, count(*) AS ratings, sum(rating) AS ratingSum, (
+        `SELECT reedId AS owner, json_object(${RATING_TOTAL_FIELDS}, 'recentSum', (
            SELECT sum(rating) FROM (
-             SELECT rating FROM sessions WHERE reedId = tallied.reedId AND ${rated}
-             ${NEWEST_FIRST} LIMIT ?
+             SELECT rating FROM sessions
+             WHERE reedId = tallied.reedId AND ${rated} ${NEWEST_FIRST} LIMIT ?
            )
-         ) AS recentSum
+         )) AS fields
          FROM sessions AS tallied WHERE ${sql} AND ${rated} GROUP BY reedId`,
         [recent, ...params],
       );

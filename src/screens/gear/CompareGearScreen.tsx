@@ -6,17 +6,18 @@ import { Card } from '../../components/Card';
 import { Header, PageTitle } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { Loaded } from '../../components/Loaded';
-import { LongRowCard } from '../../components/LongRowCard';
+import { PagedRowCard } from '../../components/PagedRowCard';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Stats } from '../../components/Stats';
 import { Caption, Text } from '../../components/Text';
+import { usePagination } from '../../components/usePagination';
 import { Touchable } from '../../components/Touchable';
 import { differenceOf, type Comparison } from '../../helpers/gearComparison';
 import { averageOf } from '../../helpers/ratings';
 import { describeDifference } from '../../helpers/wording/gear';
 import { counted, formatNumber, signed, spoken } from '../../helpers/wording/text';
-import type { SideBySide } from '../../queries/gearComparison';
+import type { ReedPairing, SideBySide } from '../../queries/gearComparison';
 import { api } from '../../store/api';
 import { useWhileShown } from '../../store/hooks';
 import { layout, SPACE } from '../../theme';
@@ -24,7 +25,8 @@ import type { Navigation, ScreenProps } from '../../types/routes';
 import { useCheckSessionAction } from '../sessions/useCheckSessionAction';
 
 export function CompareGearScreen({ route }: ScreenProps<'CompareGear'>): ReactNode {
-  const query = api.useSideBySideQuery(route.params, useWhileShown());
+  const { limit: reedLimit, loadNextPage } = usePagination();
+  const query = api.useSideBySideQuery({ ...route.params, reedLimit }, useWhileShown());
   return (
     <Screen header={<Header title="Compare" />}>
       <Loaded query={query}>
@@ -35,7 +37,7 @@ export function CompareGearScreen({ route }: ScreenProps<'CompareGear'>): ReactN
               subtitle="Only reeds rated on both count, so better reeds cannot flatter either one."
             />
             {pair.comparison ? (
-              <Verdict {...pair} comparison={pair.comparison} />
+              <Verdict {...pair} comparison={pair.comparison} onLoadMoreReeds={loadNextPage} />
             ) : (
               <NoCommonReed {...pair} />
             )}
@@ -46,7 +48,12 @@ export function CompareGearScreen({ route }: ScreenProps<'CompareGear'>): ReactN
   );
 }
 
-function Verdict(pair: SideBySide & { comparison: Comparison }): ReactNode {
+interface VerdictProps extends SideBySide {
+  comparison: Comparison;
+  onLoadMoreReeds: () => void;
+}
+
+function Verdict({ onLoadMoreReeds, ...pair }: VerdictProps): ReactNode {
   const { gear, against, comparison, pairings } = pair;
   return (
     <>
@@ -61,9 +68,10 @@ function Verdict(pair: SideBySide & { comparison: Comparison }): ReactNode {
         />
       </Card>
       <Section title="Reed by reed">
-        <LongRowCard
-          items={pairings}
+        <PagedRowCard
+          page={pairings}
           noun="reeds"
+          onLoadNextPage={onLoadMoreReeds}
           renderRow={(pairing) => <PairingRow key={pairing.reedId} {...pair} pairing={pairing} />}
         />
       </Section>
@@ -71,11 +79,7 @@ function Verdict(pair: SideBySide & { comparison: Comparison }): ReactNode {
   );
 }
 
-function PairingRow({
-  gear,
-  against,
-  pairing,
-}: SideBySide & { pairing: SideBySide['pairings'][number] }): ReactNode {
+function PairingRow({ gear, against, pairing }: SideBySide & { pairing: ReedPairing }): ReactNode {
   const navigation = useNavigation<Navigation>();
   const { reed } = pairing;
   const title = reed.status === 'retired' ? `${reed.label} (retired)` : reed.label;

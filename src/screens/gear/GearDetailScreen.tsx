@@ -7,6 +7,7 @@ import { PageTitle } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { LoadedScreen } from '../../components/Loaded';
 import { LongRowCard } from '../../components/LongRowCard';
+import { PagedRowCard } from '../../components/PagedRowCard';
 import { RetirableHeader } from '../../components/RetirableHeader';
 import { FactRow, Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -14,6 +15,7 @@ import { Section } from '../../components/Section';
 import { SessionHistory } from '../../components/sessions/SessionHistory';
 import { Stats } from '../../components/Stats';
 import { Caption } from '../../components/Text';
+import { usePagination } from '../../components/usePagination';
 import { averageOf } from '../../helpers/ratings';
 import {
   describeDifference,
@@ -33,12 +35,25 @@ import { GEAR_LINKS } from '../../types/gear';
 import type { Navigation, ScreenProps } from '../../types/routes';
 import { GearTimeRow } from './GearRow';
 
+/** Small enough that the comparisons below the reeds stay within one scroll. */
+const INITIAL_REED_COUNT = 6;
+
 export function GearDetailScreen({ route }: ScreenProps<'GearDetail'>): ReactNode {
-  const query = api.useGearDetailQuery(route.params, useWhileShown());
-  return <LoadedScreen query={query}>{(detail) => <GearPage detail={detail} />}</LoadedScreen>;
+  const { limit: reedLimit, loadNextPage } = usePagination({ initialLimit: INITIAL_REED_COUNT });
+  const query = api.useGearDetailQuery({ ...route.params, reedLimit }, useWhileShown());
+  return (
+    <LoadedScreen query={query}>
+      {(detail) => <GearPage detail={detail} onLoadMoreReeds={loadNextPage} />}
+    </LoadedScreen>
+  );
 }
 
-const GearPage = memo(function GearPage({ detail }: { detail: GearDetail }): ReactNode {
+interface GearPageProps {
+  detail: GearDetail;
+  onLoadMoreReeds: () => void;
+}
+
+const GearPage = memo(function GearPage({ detail, onLoadMoreReeds }: GearPageProps): ReactNode {
   const navigation = useNavigation<Navigation>();
   const { gear, reeds, partners, sessionsToFill } = detail;
   const { kind, id } = gear;
@@ -53,11 +68,12 @@ const GearPage = memo(function GearPage({ detail }: { detail: GearDetail }): Rea
         )}
       />
       <Totals {...detail} />
-      {reeds.length > 0 && (
+      {reeds.items.length > 0 && (
         <Section title={`Reeds on this ${noun}`}>
-          <LongRowCard
-            items={reeds}
+          <PagedRowCard
+            page={reeds}
             noun="reeds"
+            onLoadNextPage={onLoadMoreReeds}
             renderRow={({ reed, usage }) => (
               <AverageRow
                 key={reed.id}

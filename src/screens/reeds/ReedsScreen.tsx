@@ -76,7 +76,7 @@ function Inventory(): ReactNode {
   const dispatch = useAppDispatch();
   const { filter, sort } = useAppSelector((state) => state.reedList);
   const statuses = filter === 'in_play' ? IN_PLAY : [filter];
-  const { limit, loadNextPage } = usePagination(filter + sort);
+  const { limit, loadNextPage } = usePagination({ resetKey: filter + sort });
   const query = api.useReedsQuery({ statuses, sort, limit }, useWhileShown());
   return (
     <Loaded query={query}>

@@ -74,7 +74,10 @@ function ReedSheet({
 }: Choosing & { close: Close<string> }): ReactNode {
   const [shelf, setShelf] = useState('in_play');
   const members = rotation?.members ?? [];
-  const { limit, loadNextPage } = usePagination(shelf, INITIAL_OPTION_COUNT);
+  const { limit, loadNextPage } = usePagination({
+    initialLimit: INITIAL_OPTION_COUNT,
+    resetKey: shelf,
+  });
   const query = api.useReedsQuery({
     statuses: shelf === 'retired' ? ['retired'] : IN_PLAY,
     sort: 'name',
