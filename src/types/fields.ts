@@ -58,9 +58,21 @@ export const typedMinutes = z
 
 export const plainDate = z.iso.date('Expected a date such as 2026-12-20');
 
-/** Always UTC with milliseconds, so that times sort as text. */
-export const timestamp = z.iso
-  .datetime({ offset: true, error: 'Expected a time with its zone, such as 2026-12-20T18:00:00Z' })
+/** Rewrites two common forms that zod rejects: a space as the separator, and an offset like +0100. */
+function normalizeTimestamp(value: string): string {
+  return value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
+/** The output is UTC with milliseconds, so that timestamps sort lexicographically. */
+export const timestamp = z
+  .string()
+  .overwrite(normalizeTimestamp)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      error: 'Expected a time with its zone, such as 2026-12-20T18:00:00Z',
+    }),
+  )
   .transform((value) => new Date(value).toISOString());
 
 export const bareFileName = text(LINE_LIMIT).regex(

@@ -102,6 +102,8 @@ describe('restore accepts', () => {
     ],
     ['unknown keys', withFirst('reeds', { colour: 'blue' })],
     ['times with offsets', withFirst('sessions', { startedAt: '2026-12-08T07:00:00+13:00' })],
+    ['an offset with no colon', withFirst('sessions', { startedAt: '2026-12-07T12:30:00-0530' })],
+    ['a space between date and time', withFirst('sessions', { startedAt: '2026-12-07 18:00:00Z' })],
     ['a length left out', withFirst('sessions', { durationSec: undefined })],
   ])('%s', async (_, bytes) => {
     await restoreZip(phone, bytes);
