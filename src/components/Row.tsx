@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Caption, Text } from './Text';
 import { Touchable, type Action } from './Touchable';
 
-export interface RowProps {
+interface RowProps {
   title: string;
   subtitle?: string | null;
   icon?: IconName;

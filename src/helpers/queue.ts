@@ -1,6 +1,6 @@
 import { bestEffort } from './errors';
 
-export type Enqueue = <Result>(job: () => Promise<Result>) => Promise<Result>;
+type Enqueue = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 /** Runs jobs one after another. A job that fails rejects its own promise and no other. */
 export function createQueue(): Enqueue {

@@ -15,7 +15,7 @@ import { completeStep } from './breakIn';
 import { requireNotPlaying } from './guards';
 import { newNote } from './notes';
 
-export type SessionPlan = Pick<Session, 'reedId' | 'setId' | 'instrumentId' | 'mouthpieceId'>;
+type SessionPlan = Pick<Session, 'reedId' | 'setId' | 'instrumentId' | 'mouthpieceId'>;
 
 export function startSession(
   { repository, now, newId }: Services,

@@ -25,7 +25,7 @@ const PLAY_COLUMNS = [
 /** As much of an ended session as figures and suggestions need. */
 type Play = Pick<Session, (typeof PLAY_COLUMNS)[number]>;
 
-export interface ReedListing {
+interface ReedListing {
   statuses: readonly ReedStatus[];
   sort: ReedSort;
   limit: number;

@@ -19,7 +19,7 @@ export interface PlayableRotation extends Rotation {
 }
 
 /** Every set, with all that it takes to start one on the right gear. */
-export interface Lineup {
+interface Lineup {
   rotations: PlayableRotation[];
   kit: Kit;
 }

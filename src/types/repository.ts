@@ -38,7 +38,7 @@ export interface Usage extends RatingTotal {
   seconds: number;
 }
 
-export interface TableReader<Row> {
+interface TableReader<Row> {
   get(id: string): Promise<Row | null>;
   list(selection?: Selection<Row>): Promise<Row[]>;
   /** Like `list`, for when there may be thousands of rows and few columns matter. */

@@ -11,7 +11,7 @@ export const AUDIO_FOLDER = 'audio';
 const DATA_LIMIT_MIB = 128;
 const ENTRY_LIMIT = 50_000;
 
-export interface ArchiveLayout {
+interface ArchiveLayout {
   /** The wrapper folders around the backup, ending in a slash; empty if there are none. */
   root: string;
   dataBytes: number;
