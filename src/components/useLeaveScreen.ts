@@ -1,15 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { Navigation } from '../types/routes';
 
 /** Calls `navigate`, which defaults to `goBack`. */
 export type LeaveScreen = (navigate?: () => void) => void;
 
 /**
- * For navigating after an awaited write. A no-op once the screen has lost focus, because `goBack`
- * would then pop a different screen.
+ * For navigating after an awaited write, during which the stack may have changed. It pops any
+ * screen pushed meanwhile, and is a no-op if this screen was already removed.
  */
 export function useLeaveScreen(): LeaveScreen {
-  const navigation = useNavigation();
+  const navigation = useNavigation<Navigation>();
+  const route = useRoute();
   return (navigate = () => navigation.goBack()) => {
-    if (navigation.isFocused()) navigate();
+    const { routes, index: topIndex } = navigation.getState();
+    const ownIndex = routes.findIndex(({ key }) => key === route.key);
+    if (ownIndex === -1) return;
+    if (topIndex > ownIndex) navigation.pop(topIndex - ownIndex);
+    navigate();
   };
 }

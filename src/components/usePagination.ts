@@ -18,11 +18,12 @@ export function usePagination({
   initialLimit = INITIAL_LIMIT,
   resetKey,
 }: Options = {}): Pagination {
-  const [state, setState] = useState({ resetKey, limit: initialLimit });
-  const limit = state.resetKey === resetKey ? state.limit : initialLimit;
-  const loadNextPage = useCallback(
-    () => setState({ resetKey, limit: limit + PAGE_SIZE }),
-    [resetKey, limit],
-  );
+  const [limit, setLimit] = useState(initialLimit);
+  const [previousKey, setPreviousKey] = useState(resetKey);
+  if (resetKey !== previousKey) {
+    setPreviousKey(resetKey);
+    setLimit(initialLimit);
+  }
+  const loadNextPage = useCallback(() => setLimit(limit + PAGE_SIZE), [limit]);
   return { limit, loadNextPage };
 }

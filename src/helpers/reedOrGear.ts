@@ -44,9 +44,9 @@ export function findVaryingGearKind(sessions: readonly Rated[]): GearKind | unde
   );
 }
 
-/** The non-retired item of `pieces` with the highest average rating. */
-export function findBestRatedGear(pieces: readonly GearUsage[]): GearUsage | undefined {
-  return pieces
+/** The non-retired item of `gearUsages` with the highest average rating. */
+export function findBestRatedGear(gearUsages: readonly GearUsage[]): GearUsage | undefined {
+  return gearUsages
     .filter(({ gear, usage }) => !gear.retiredAt && usage.ratings > 0)
     .sort((a, b) => compareAverages(a.usage, b.usage))[0];
 }

@@ -28,7 +28,7 @@ export function Launch(): ReactNode {
             <NavigationContainer
               theme={{ ...base, colors: { ...base.colors, background } }}
               initialState={hasResumed ? undefined : startingPoint(unfinished)}
-              onReady={() => setHasResumed(unfinished !== null)}
+              onReady={() => setHasResumed(true)}
               documentTitle={{ enabled: false }}
             >
               <Screens />

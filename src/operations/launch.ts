@@ -31,8 +31,8 @@ export async function launch(services: Services): Promise<Unfinished | null> {
 
 async function clearLeftovers(services: Services): Promise<void> {
   const { repository, files, audio } = services;
-  await bestEffort(recoverPendingTakes(services));
+  // Chained, because after a failed recovery `discardUnfinished` would delete a finished take.
+  await bestEffort(recoverPendingTakes(services).then(() => audio.discardUnfinished()));
   await deleteLoose(services, idsOf(await repository.read((db) => db.looseAudio.list())));
   await bestEffort(files.remove(files.scratchFolder));
-  await bestEffort(audio.discardUnfinished());
 }

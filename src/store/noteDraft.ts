@@ -1,16 +1,8 @@
-import {
-  createListenerMiddleware,
-  createSlice,
-  isAnyOf,
-  type Middleware,
-  type PayloadAction,
-} from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { bestEffort } from '../helpers/errors';
 import { saveNoteDraft } from '../operations/notes';
-import type { Services } from '../types/services';
 import { api } from './api';
-
-const AUTOSAVE_DEBOUNCE_MS = 500;
+import type { Thunk } from './store';
 
 const initialState = { isOpen: false, text: '' };
 
@@ -30,16 +22,13 @@ export const noteDraftSlice = createSlice({
 
 export const { noteTyped, noteClosed } = noteDraftSlice.actions;
 
-/** Persists the draft, because the system may kill a backgrounded app during a long session. */
-export function createNoteAutosave(services: Services): Middleware {
-  const listener = createListenerMiddleware<{ noteDraft: typeof initialState }>();
-  listener.startListening({
-    matcher: isAnyOf(noteTyped, noteClosed),
-    async effect(_action, listenerApi) {
-      listenerApi.cancelActiveListeners();
-      await listenerApi.delay(AUTOSAVE_DEBOUNCE_MS);
-      await bestEffort(saveNoteDraft(services, listenerApi.getState().noteDraft.text));
-    },
-  });
-  return listener.middleware;
+/**
+ * Persists `text`, because the system may kill a backgrounded app during a session. It is not
+ * debounced: a delayed write could follow `addNote` and restore a note that was already submitted.
+ */
+export function updateNoteDraft(text: string): Thunk {
+  return (dispatch, _getState, { services }) => {
+    dispatch(noteTyped(text));
+    void bestEffort(saveNoteDraft(services, text));
+  };
 }

@@ -10,7 +10,7 @@ import { createRecorder, type Recorder } from '../operations/recorder';
 import type { Services } from '../types/services';
 import { api } from './api';
 import { audioSlice, reportRecorder } from './audio';
-import { createNoteAutosave, noteDraftSlice } from './noteDraft';
+import { noteDraftSlice } from './noteDraft';
 import { reedListSlice } from './reedList';
 
 export interface Dependencies {
@@ -37,7 +37,7 @@ export function createStore(services: Services): EnhancedStore<State> {
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, createNoteAutosave(services)),
+      }).concat(api.middleware),
   });
   return store;
 }

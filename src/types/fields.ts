@@ -5,8 +5,8 @@ const LINE_LIMIT = 200;
 const NOTE_LIMIT = 2000;
 const MINUTES_LIMIT = 24 * 60;
 
-/** NUL and half a surrogate pair, which SQLite would cut off or garble. */
-const UNSTORABLE = /[\0\ud800-\udfff]/u;
+/** SQLite corrupts NUL and lone surrogates. U+FFFD stands for text already lost in decoding. */
+const INVALID_CHARACTER = /[\0\ud800-\udfff\ufffd]/u;
 
 function characterCount(value: string): number {
   return [...value.normalize('NFC')].length;
@@ -20,7 +20,7 @@ function text(limit: number): z.ZodString {
       error: ({ input }) =>
         `Use at most ${limit.toLocaleString('en')} characters; this has ${characterCount(String(input)).toLocaleString('en')}`,
     })
-    .refine((value) => !UNSTORABLE.test(value), 'Remove the unreadable character');
+    .refine((value) => !INVALID_CHARACTER.test(value), 'Remove the unreadable character');
 }
 
 function blankAsNull(value: string | null | undefined): string | null {

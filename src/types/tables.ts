@@ -4,6 +4,9 @@ export interface PendingTake {
   id: string;
   sessionId: string;
   startedAt: string;
+  /** `uri` and `durationSec` are null until the recorder has stopped. */
+  uri: string | null;
+  durationSec: number | null;
 }
 
 /** The player's records, plus the crash-recovery tables, which are excluded from backups. */
@@ -28,10 +31,10 @@ export const TABLE_NAMES: TableName[] = [
   'looseAudio',
 ];
 
-export function columnsOf(table: TableName): string[] {
+export function getColumnNames(table: TableName): string[] {
   if (table === 'pendingRatings' || table === 'looseAudio') return ['id'];
   if (table === 'pendingNotes') return ['id', 'text'];
-  if (table === 'pendingTakes') return ['id', 'sessionId', 'startedAt'];
+  if (table === 'pendingTakes') return ['id', 'sessionId', 'startedAt', 'uri', 'durationSec'];
   return Object.keys(RECORD_SCHEMAS[table].shape);
 }
 

@@ -275,6 +275,23 @@ test('correcting the instrument replaces a mouthpiece that no longer fits', asyn
   await player.seesControl('Mouthpiece: Link');
 });
 
+test('correcting the instrument leaves an unknown mouthpiece unknown', async ({
+  player,
+  given,
+}) => {
+  given.instrument('R13');
+  given.mouthpiece('M30');
+  given.ratings(given.reed('A'), [8]);
+  await player.restore(given);
+  await player.open('Reeds', 'A');
+  await player.taps(/rated 8$/, 'Edit');
+  await player.pick('Instrument', 'R13');
+  await player.tap('Save');
+  await player.seesFigure('Rating: 8');
+  await player.tap('Back');
+  await player.seesControl(/R13 · Unknown mouthpiece, rated 8$/);
+});
+
 test.describe('with ten reeds rated on two mouthpieces', () => {
   test.beforeEach(async ({ player, given }) => {
     const mouthpieces = [given.mouthpiece('M30'), given.mouthpiece('BD5')];

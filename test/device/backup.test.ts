@@ -24,8 +24,8 @@ beforeEach(() => {
 });
 
 test('a backup goes in from a content:// address, out by the share sheet, and in on a new phone', async () => {
-  const readFile = jest.spyOn(File.prototype, 'text');
-  const writeFile = jest.spyOn(File.prototype, 'write');
+  const readTextSpy = jest.spyOn(File.prototype, 'text');
+  const writeTextSpy = jest.spyOn(File.prototype, 'write');
   await restore();
   const log = await logOf(device);
   await device.documents.share(await exportBackup(device, onProgress));
@@ -38,7 +38,7 @@ test('a backup goes in from a content:// address, out by the share sheet, and in
   expect(await device.files.list(device.files.audioFolder)).toEqual(
     log.recordings.map(({ fileName }) => ({ name: fileName, bytes: 7128 })),
   );
-  const throughJavaScript = [...readFile.mock.contexts, ...writeFile.mock.contexts].map(
+  const throughJavaScript = [...readTextSpy.mock.contexts, ...writeTextSpy.mock.contexts].map(
     ({ path }) => fileNameOf(path),
   );
   expect(new Set(throughJavaScript)).toEqual(new Set(['data.json']));

@@ -180,6 +180,14 @@ describe('restore refuses', () => {
     ['more than one data.json', zipSync({ monday: FILES, friday: FILES })],
   ])('with "%s"', (reason, bytes) => expectRefusal(bytes, reason));
 
+  test('text corrupted by saving data.json as Latin-1', () => {
+    const json = strFromU8(unzipSync(withFirst('reeds', { label: 'Légère' }))['data.json']);
+    return expectRefusal(
+      zipSync({ 'data.json': Buffer.from(json, 'latin1') }),
+      'unreadable character',
+    );
+  });
+
   test('what is past a limit, from the listing alone', async () => {
     const unpack = jest.spyOn(phone.zip, 'unpack');
     const crowd = Object.fromEntries(

@@ -89,12 +89,31 @@ test('a take that the device loses makes no row, and does not fail the stop', as
 test('a finished take whose insert failed is recovered at the next launch', async () => {
   await recorder.start(sessionId);
   await wait(42);
-  jest.spyOn(phone.repository, 'transaction').mockRejectedValueOnce(new Error('disk is full'));
+  const transactionSpy = jest
+    .spyOn(phone.repository, 'transaction')
+    .mockRejectedValue(new Error('SQLITE_FULL'));
   await recorder.stop();
+  transactionSpy.mockRestore();
   expect(await recordings()).toEqual([]);
+
   await launch(phone);
   expect(await recordings()).toMatchObject([{ durationSec: 42, audio: expect.any(Uint8Array) }]);
 });
+
+test.each([0, 1])(
+  'a finished take whose move failed is recovered after %i failed launches',
+  async (failedLaunchCount) => {
+    await recorder.start(sessionId);
+    await wait(42);
+    const moveSpy = jest.spyOn(phone.files, 'move').mockRejectedValue(new Error('ENOSPC'));
+    await recorder.stop();
+    for (let count = 0; count < failedLaunchCount; count++) await launch(phone);
+    moveSpy.mockRestore();
+
+    await launch(phone);
+    expect(await recordings()).toMatchObject([{ durationSec: 42, audio: expect.any(Uint8Array) }]);
+  },
+);
 
 test('a take that cannot be filed is held, and saved by the next try', async () => {
   await recorder.start(sessionId);

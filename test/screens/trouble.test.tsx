@@ -51,21 +51,30 @@ test('a log that will not open gets an error screen, and Retry opens it', async 
   await expectText('No rotation sets yet');
 });
 
-test('a rendering error shows a recovery screen that leads back in', async () => {
-  const silenced = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  phone.DatePicker = () => {
-    throw new Error('Cannot draw');
-  };
-  await open();
-  await tap('Reeds', 'tab');
-  await tap('Add reed');
-  await tap(/^Purchase date/);
-  await expectText('Something went wrong');
-  silenced.mockRestore();
-  const discard = jest.spyOn(phone.audio, 'discardUnfinished');
-  await tap('Reopen Canebook');
-  await expectText('No rotation sets yet');
-  expect(discard).not.toHaveBeenCalled();
+describe('after a rendering error', () => {
+  beforeEach(async () => {
+    const silenced = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    phone.DatePicker = () => {
+      throw new Error('Cannot draw');
+    };
+    await open();
+    await tap('Reeds', 'tab');
+    await tap('Add reed');
+    await tap(/^Purchase date/);
+    await expectText('Something went wrong');
+    silenced.mockRestore();
+  });
+
+  test('the recovery screen reopens Home', async () => {
+    await tap('Reopen Canebook');
+    await expectText('No rotation sets yet');
+  });
+
+  test('reopening does not repeat the launch cleanup', async () => {
+    const discardUnfinishedSpy = jest.spyOn(phone.audio, 'discardUnfinished');
+    await tap('Reopen Canebook');
+    expect(discardUnfinishedSpy).not.toHaveBeenCalled();
+  });
 });
 
 test('a failed save says so, keeps what was entered, and works the second time', async () => {
@@ -100,6 +109,15 @@ describe('on slow storage', () => {
     await tap('Skip rating');
     await settle(3000);
     expect((await logOf(phone)).sessions).toMatchObject([{ rating: 7 }]);
+  });
+
+  test('Save returns to Home even if Edit is opened while it is pending', async () => {
+    await tap('End');
+    await tap('7', 'radio');
+    await tap('Save');
+    await tap(/Edit$/);
+    await settle(3000);
+    await expectText('No rotation sets yet');
   });
 
   test('minimising while End is pending stays on Home', async () => {
@@ -163,7 +181,7 @@ test('the system’s way back closes a dialog, and not the screen under it', asy
 describe('after a process kill during a session', () => {
   async function restartApp() {
     screen.unmount();
-    jest.clearAllTimers();
+
     await open();
   }
 
@@ -171,7 +189,6 @@ describe('after a process kill during a session', () => {
     await openLiveSession();
     await tap('Add note');
     fireEvent.changeText(screen.getByLabelText('Note'), 'Half a thought');
-    await settle(1000);
   });
 
   test('an unsubmitted note is restored to its field', async () => {

@@ -25,7 +25,7 @@ async function explainQueries(work) {
   );
 }
 
-test('the daily loop uses an index lookup for every session and recording query', async () => {
+test('launching, playing and rating never scan the session or recording tables', async () => {
   const [{ setId, reedId }] = log.rotationMembers;
   const plan = await explainQueries(async (phone) => {
     await launch(phone);

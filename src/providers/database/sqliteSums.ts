@@ -2,13 +2,13 @@ import type { Session } from '../../types/records';
 import { ENDED, NOT_NULL, SESSION_ORDER } from '../../types/repository';
 import type { RatingTally, SessionSums, Usage } from '../../types/repository';
 import type { SqlDriver, SqlValue } from '../../types/sql';
-import { columnsOf } from '../../types/tables';
+import { getColumnNames } from '../../types/tables';
 import { conditionOf, orderOf } from './clauses';
 
 const NEWEST_FIRST = orderOf(SESSION_ORDER, true);
 
 const RATING_TOTAL_FIELDS = `'ratings', count(rating), 'ratingSum', ifnull(sum(rating), 0)`;
-const SESSION_FIELDS = columnsOf('sessions')
+const SESSION_FIELDS = getColumnNames('sessions')
   .map((column) => `'${column}', latest.${column}`)
   .join();
 

@@ -1,6 +1,6 @@
 import type { Selection, Table } from '../../types/repository';
 import type { SqlDriver, SqlValue } from '../../types/sql';
-import { columnsOf, keyColumns, type Rows, type TableName } from '../../types/tables';
+import { getColumnNames, keyColumns, type Rows, type TableName } from '../../types/tables';
 import { conditionOf, orderOf } from './clauses';
 
 /** Bounds the size of the JSON that one statement carries to native code. */
@@ -22,7 +22,7 @@ export function sqliteTable<Name extends TableName>(
   table: Name,
 ): Table<Rows[Name]> {
   type Row = Rows[Name];
-  const allColumns = columnsOf(table) as (keyof Row & string)[];
+  const allColumns = getColumnNames(table) as (keyof Row & string)[];
 
   function select<Result>(
     columns: readonly string[],

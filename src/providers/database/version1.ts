@@ -128,7 +128,9 @@ CREATE TABLE pendingNotes (
 CREATE TABLE pendingTakes (
   id TEXT PRIMARY KEY,
   sessionId TEXT NOT NULL,
-  startedAt TEXT NOT NULL
+  startedAt TEXT NOT NULL,
+  uri TEXT,
+  durationSec INTEGER
 ) STRICT;
 CREATE TABLE looseAudio (id TEXT PRIMARY KEY) STRICT;
 `;

@@ -5,11 +5,11 @@ import { setAudioMode, deactivateAudioSession } from './audioSession';
 
 export function createSpeaker(): Pick<Audio, 'play' | 'pause'> {
   let loaded: { path: string; player: AudioPlayer } | null = null;
-  let wantedPath: string | null = null;
+  let requestedPath: string | null = null;
 
   function pause(): void {
-    if (wantedPath === null) return;
-    wantedPath = null;
+    if (requestedPath === null) return;
+    requestedPath = null;
     loaded?.player.removeAllListeners('playbackStatusUpdate');
     loaded?.player.pause();
     void deactivateAudioSession();
@@ -35,9 +35,9 @@ export function createSpeaker(): Pick<Audio, 'play' | 'pause'> {
 
     async play(path, onEnd) {
       pause();
-      wantedPath = path;
+      requestedPath = path;
       await setAudioMode({ allowsRecording: false });
-      if (wantedPath !== path) return;
+      if (requestedPath !== path) return;
 
       const player = load(path);
       let hasStarted = false;

@@ -61,7 +61,8 @@ function EditSession({ route, detail }: Props & { detail: SessionDetail }): Reac
     const picks = withInstrumentPicked({ mouthpiece: mouthpieceId }, instrument, kit);
     const gearIds = gearIdsOf(prefillGear({ ...profile, kit, setInstrumentId: null }, picks).rig);
     setValue('instrumentId', gearIds.instrumentId, EDITED);
-    setValue('mouthpieceId', gearIds.mouthpieceId, EDITED);
+    // A null `mouthpieceId` stays null: a guess would attribute the rating to the wrong gear.
+    if (mouthpieceId) setValue('mouthpieceId', gearIds.mouthpieceId, EDITED);
   }
 
   function selectMouthpiece(mouthpiece: Gear | null): void {

@@ -18,7 +18,7 @@ import type { SessionDetail } from '../../queries/sessions';
 import { api } from '../../store/api';
 import { selectIsRecording, stopRecording } from '../../store/audio';
 import { useAppDispatch, useAppSelector, usePerform } from '../../store/hooks';
-import { noteClosed, noteTyped } from '../../store/noteDraft';
+import { noteClosed, noteTyped, updateNoteDraft } from '../../store/noteDraft';
 import { layout } from '../../theme';
 import type { Navigation, ScreenProps } from '../../types/routes';
 import { NowPlaying } from './NowPlaying';
@@ -109,7 +109,7 @@ function LiveSession({ detail }: { detail: SessionDetail }): ReactNode {
           value={draft.text}
           error={error}
           onChange={clearError}
-          onChangeText={(text) => dispatch(noteTyped(text))}
+          onChangeText={(text) => dispatch(updateNoteDraft(text))}
         />
       )}
       <RecorderAdvice />

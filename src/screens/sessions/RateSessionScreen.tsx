@@ -71,7 +71,7 @@ function RateSession({ session, reed, rig, step }: SessionDetail): ReactNode {
       newMinutes: asksForLength ? verdict.newMinutes : null,
       breakInStepCompleted: isStepDone ? step?.number : null,
     });
-    // Home shows a save only by advancing the session's set.
+    // With a null `setId` no suggestion advances, so Home would show no sign of the save.
     if (!session.setId) notify(`Session saved under ${reed.label}`);
     leaveScreen(() => navigation.popTo('Tabs', { screen: 'Rotations' }));
   }
