@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { SerializedError } from '@reduxjs/toolkit';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { ReadFailure } from '../store/api';
 import { notify } from '../store/notices';
 import { layout, useColors } from '../theme';
-import type { Navigation } from '../types/routes';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Header } from './Header';
@@ -63,7 +62,7 @@ export function LoadedScreen<Data>({
 function Pending({ query }: { query: Query<unknown> }): ReactNode {
   if (!query.error) return <Spinner />;
   const { message = '' } = query.error;
-  if (isGone(query)) return <DeletedRecord message={message} />;
+  if (isGone(query)) return <LeaveOnFocus />;
   return (
     <EmptyState title="Your log could not be opened" message={message}>
       <Button label="Retry" onPress={query.refetch} />
@@ -71,14 +70,11 @@ function Pending({ query }: { query: Query<unknown> }): ReactNode {
   );
 }
 
-/** Pops the whole stack, because the screens below may show the same deleted record. */
-function DeletedRecord({ message }: { message: string }): ReactNode {
-  const navigation = useNavigation<Navigation>();
-  return (
-    <EmptyState title={message}>
-      <Button label="Close" onPress={() => navigation.popToTop()} />
-    </EmptyState>
-  );
+/** Pops a screen whose record was deleted from a screen above it in the stack. */
+function LeaveOnFocus(): ReactNode {
+  const navigation = useNavigation();
+  useFocusEffect(useCallback(() => navigation.goBack(), [navigation]));
+  return null;
 }
 
 function Spinner(): ReactNode {

@@ -34,4 +34,4 @@ export function Stats({ stats }: { stats: (Stat | false)[] }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ stat: { flexGrow: 1, minWidth: 64 } });
+const styles = StyleSheet.create({ stat: { flexGrow: 1, minWidth: 64, maxWidth: '100%' } });

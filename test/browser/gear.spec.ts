@@ -221,6 +221,8 @@ test('a bassoonist is told what to play, and then compares two bocals', async ({
   await player.open('Gear', 'Heckel');
   await player.tap(/^1.5 higher than Fox/);
   await player.seesFigure('Difference: +1.5');
+  await player.seesFigure('Reeds higher on Heckel: 1 of 1');
+  await player.sees(/^This rests on only 1 reed\./);
   await player.tap('Rohr, +1.5, 9.0 on Heckel from 1 rating, 7.5 on Fox from 2 ratings');
   await player.seesControl('By bocal', 'heading');
 });

@@ -24,6 +24,9 @@ import { layout, SPACE } from '../../theme';
 import type { Navigation, ScreenProps } from '../../types/routes';
 import { useCheckSessionAction } from '../sessions/useCheckSessionAction';
 
+/** A comparison of fewer reeds than this is shown with a caution. */
+const MIN_SAMPLE_SIZE = 3;
+
 export function CompareGearScreen({ route }: ScreenProps<'CompareGear'>): ReactNode {
   const { limit: reedLimit, loadNextPage } = usePagination();
   const query = api.useSideBySideQuery({ ...route.params, reedLimit }, useWhileShown());
@@ -62,10 +65,15 @@ function Verdict({ onLoadMoreReeds, ...pair }: VerdictProps): ReactNode {
         <Stats
           stats={[
             { name: 'Difference', value: signed(comparison.difference) },
-            { name: 'Reeds', value: formatNumber(comparison.reeds) },
-            { name: 'Higher on it', value: formatNumber(comparison.higherOn) },
+            {
+              name: `Reeds higher on ${gear.name}`,
+              value: `${formatNumber(comparison.higherOn)} of ${formatNumber(comparison.reeds)}`,
+            },
           ]}
         />
+        {comparison.reeds < MIN_SAMPLE_SIZE && (
+          <Caption>{`This rests on only ${counted(comparison.reeds, 'reed')}. Rate more on both to be sure.`}</Caption>
+        )}
       </Card>
       <Section title="Reed by reed">
         <PagedRowCard
