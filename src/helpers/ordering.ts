@@ -1,4 +1,4 @@
-import type { RatingTally, RatingTotal } from '../types/repository';
+import type { RatingTotal } from '../types/repository';
 import { RECENT } from './ratings';
 
 export type Comparator<Item> = (a: Item, b: Item) => number;
@@ -38,20 +38,19 @@ export function compareRanks(a: RatingTotal, b: RatingTotal): number {
   return trueFirst(a.ratings >= RECENT, b.ratings >= RECENT) || compareAverages(a, b);
 }
 
-function sortFigure(tally: RatingTally | undefined, sort: ReedSort): number {
-  if (!tally || sort === 'name') return MISSING;
-  if (sort === 'average') return mean(tally);
-  return tally.ratings >= RECENT ? tally.recentSum : MISSING;
+function getSortFigure(total: RatingTotal | undefined, sort: ReedSort): number {
+  if (!total || sort === 'name') return MISSING;
+  return sort === 'trailing3' && total.ratings < RECENT ? MISSING : mean(total);
 }
 
-/** Returns the first `limit` reeds in `sort` order. */
+/** Returns the first `limit` reeds in `sort` order. `totals` sums the ratings that `sort` covers. */
 export function selectTopReeds<Item extends { id: string; label: string }>(
   reeds: readonly Item[],
   sort: ReedSort,
-  tallies: ReadonlyMap<string, RatingTally>,
+  totals: ReadonlyMap<string, RatingTotal>,
   limit: number,
 ): Item[] {
-  const scored = reeds.map((reed) => ({ reed, figure: sortFigure(tallies.get(reed.id), sort) }));
+  const scored = reeds.map((reed) => ({ reed, figure: getSortFigure(totals.get(reed.id), sort) }));
   return selectTopWithTies(scored, (a, b) => b.figure - a.figure, limit)
     .sort((a, b) => b.figure - a.figure || compareNames(a.reed.label, b.reed.label))
     .slice(0, limit)

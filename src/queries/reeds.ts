@@ -74,14 +74,15 @@ export function summarizeReeds(reeds: readonly Reed[], plays: readonly Play[]): 
   return reeds.map((reed) => summarizeReed(reed, playsByReed.get(reed.id) ?? []));
 }
 
-/** Sorts on labels and tallies alone, and reads sessions only for the reeds on the page. */
+/** Sorts on labels and rating totals alone, and reads sessions only for the reeds on the page. */
 export async function readReedPage(
   db: Reader,
   { statuses, sort, limit }: ReedListing,
 ): Promise<Page<ReedSummary>> {
   const all = await db.reeds.listColumns(['id', 'label'], { where: { status: statuses } });
-  const tallies = await db.sums.tallyByReed(sort === 'name' ? [] : idsOf(all), RECENT);
-  const items = selectTopReeds(all, sort, tallies, limit);
+  const latestCount = sort === 'trailing3' ? RECENT : undefined;
+  const totals = await db.sums.sumRatingsByReed(sort === 'name' ? [] : idsOf(all), latestCount);
+  const items = selectTopReeds(all, sort, totals, limit);
 
   const rows = await db.reeds.list({ where: { id: idsOf(items) } });
   const reeds = items.flatMap(({ id }) => findById(rows, id) ?? []);

@@ -65,8 +65,11 @@ export interface SessionSums {
     ids: readonly string[],
     where?: Where<Session>,
   ): Promise<Map<string, Session>>;
-  /** Tallies the reeds that have a rating. `recentSum` adds up the latest `recent` ratings. */
-  tallyByReed(reedIds: readonly string[], recent: number): Promise<Map<string, RatingTally>>;
+  /** Sums each reed's latest `latestCount` ratings, or all of them if it is omitted. */
+  sumRatingsByReed(
+    reedIds: readonly string[],
+    latestCount?: number,
+  ): Promise<Map<string, RatingTotal>>;
 }
 
 export type TableReaders = { [Name in TableName]: TableReader<Rows[Name]> };

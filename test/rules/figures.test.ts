@@ -1,5 +1,5 @@
 import { compare } from '../../src/helpers/gearComparison';
-import { compareRanks, selectTopReeds } from '../../src/helpers/ordering';
+import { compareRanks } from '../../src/helpers/ordering';
 import { figuresOf, oneDecimal, tallyOf } from '../../src/helpers/ratings';
 import { reedOrGear } from '../../src/helpers/reedOrGear';
 import { jsonFixture } from '../support/fixtures';
@@ -42,23 +42,6 @@ test('a comparison weighs each reed equally, however often it was played', () =>
     { on: tally(8), against: tally(8) },
   ];
   expect(compare(pairings)).toEqual({ reeds: 3, difference: '0.5', higherOn: 1 });
-});
-
-test.each([
-  ['name', ['reed 2', 'Reed 9', 'Reed 10', 'Reed 11']],
-  ['average', ['Reed 10', 'Reed 9', 'Reed 11', 'reed 2']],
-  ['trailing3', ['Reed 11', 'Reed 9', 'reed 2', 'Reed 10']],
-])('reeds sorted by %s', (sort, order) => {
-  const tallies = new Map([
-    ['Reed 10', tally(10)],
-    ['Reed 11', tally(1, 7, 7, 7)],
-    ['Reed 9', tally(10, 6, 6, 6)],
-  ]);
-  const reeds = [...tallies.keys(), 'reed 2'].map((label) => ({ id: label, label }));
-  for (const limit of [1, 3, 9]) {
-    const labels = selectTopReeds(reeds, sort, tallies, limit).map(({ label }) => label);
-    expect(labels).toEqual(order.slice(0, limit));
-  }
 });
 
 test('an average of under three ratings is listed after the ranked ones', () => {

@@ -130,8 +130,18 @@ describe.each([
     expect([...(await read((db) => db.sums.usageBy('reedId', { mouthpieceId: null })))]).toEqual([
       [second.id, { sessions: 1, seconds: 1800, ratings: 0, ratingSum: 0 }],
     ]);
-    expect([...(await read((db) => db.sums.tallyByReed([first.id, second.id], 3)))]).toEqual([
-      [first.id, { ratings: 4, ratingSum: 30, recentSum: 21 }],
+  });
+
+  test('sums all ratings of each reed', async () => {
+    expect([...(await read((db) => db.sums.sumRatingsByReed([first.id, second.id])))]).toEqual([
+      [first.id, { ratings: 4, ratingSum: 30 }],
+      [second.id, { ratings: 0, ratingSum: 0 }],
+    ]);
+  });
+
+  test('skips unrated sessions when it sums the latest ratings', async () => {
+    expect([...(await read((db) => db.sums.sumRatingsByReed([first.id], 3)))]).toEqual([
+      [first.id, { ratings: 3, ratingSum: 21 }],
     ]);
   });
 

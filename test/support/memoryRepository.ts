@@ -115,10 +115,18 @@ function sums(data) {
       })),
     latestBy: async (link, ids, where) =>
       perOwner(link, { ...where, [link]: ids }, (rows) => rows.at(-1)),
-    tallyByReed: async (reedId, recent) =>
-      perOwner('reedId', { reedId, rating: NOT_NULL }, (rows) => ({
-        ...totalOf(rows),
-        recentSum: sum(ratingsOf(rows).slice(-recent)),
-      })),
+    sumRatingsByReed: async (reedIds, limit) =>
+      new Map(
+        reedIds.map((reedId) => {
+          const where = { reedId, rating: NOT_NULL, ...ENDED };
+          const latestRows = select(data.sessions, {
+            where,
+            orderBy: SESSION_ORDER,
+            descending: true,
+            limit,
+          });
+          return [reedId, totalOf(latestRows)];
+        }),
+      ),
   };
 }

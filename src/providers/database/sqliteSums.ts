@@ -1,10 +1,11 @@
 import type { Session } from '../../types/records';
 import { ENDED, NOT_NULL, SESSION_ORDER } from '../../types/repository';
-import type { RatingTally, SessionSums, Usage } from '../../types/repository';
+import type { RatingTotal, SessionSums, Usage } from '../../types/repository';
 import type { SqlDriver, SqlValue } from '../../types/sql';
 import { getColumnNames } from '../../types/tables';
 import { conditionOf, orderOf } from './clauses';
 
+const NO_LIMIT = -1;
 const NEWEST_FIRST = orderOf(SESSION_ORDER, true);
 
 const RATING_TOTAL_FIELDS = `'ratings', count(rating), 'ratingSum', ifnull(sum(rating), 0)`;
@@ -50,18 +51,17 @@ export function sqliteSums(driver: SqlDriver): SessionSums {
       );
     },
 
-    tallyByReed(reedIds, recent) {
-      const rated = conditionOf({ rating: NOT_NULL, ...ENDED }).sql;
-      const { sql, params } = conditionOf({ reedId: reedIds });
-      return queryMap<RatingTally>(
-        `SELECT reedId AS owner, json_object(${RATING_TOTAL_FIELDS}, 'recentSum', (
-           SELECT sum(rating) FROM (
+    sumRatingsByReed(reedIds, latestCount = NO_LIMIT) {
+      const { sql } = conditionOf({ rating: NOT_NULL, ...ENDED });
+      return queryMap<RatingTotal>(
+        `SELECT requested.value AS owner, (
+           SELECT json_object(${RATING_TOTAL_FIELDS}) FROM (
              SELECT rating FROM sessions
-             WHERE reedId = tallied.reedId AND ${rated} ${NEWEST_FIRST} LIMIT ?
+             WHERE reedId = requested.value AND ${sql} ${NEWEST_FIRST} LIMIT ?
            )
-         )) AS fields
-         FROM sessions AS tallied WHERE ${sql} AND ${rated} GROUP BY reedId`,
-        [recent, ...params],
+         ) AS fields
+         FROM json_each(?) AS requested`,
+        [latestCount, JSON.stringify(reedIds)],
       );
     },
   };
