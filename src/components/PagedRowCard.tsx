@@ -5,24 +5,21 @@ import { RowCard } from './Card';
 
 interface Props<Item> {
   page: Page<Item>;
-  /** The plural noun in the "Show more" label. */
-  noun: string;
+  nextPageLabel: string;
   renderRow: (item: Item) => ReactNode;
   onLoadNextPage: () => void;
 }
 
 export function PagedRowCard<Item>({
   page,
-  noun,
+  nextPageLabel,
   renderRow,
   onLoadNextPage,
 }: Props<Item>): ReactNode {
   return (
     <RowCard>
       {page.items.map(renderRow)}
-      {page.hasMore && (
-        <Button variant="plain" label={`Show more ${noun}`} onPress={onLoadNextPage} />
-      )}
+      {page.hasMore && <Button variant="plain" label={nextPageLabel} onPress={onLoadNextPage} />}
     </RowCard>
   );
 }

@@ -1,8 +1,12 @@
-import type { RatingTally, RatingTotal } from '../types/repository';
+import type { RatingTotal } from '../types/repository';
 import { sum } from './collections';
 
 /** How many ratings make up "Last 3", and how many an average needs to be ranked. */
 export const RECENT = 3;
+
+interface RatingTally extends RatingTotal {
+  recentSum: number;
+}
 
 export interface Figures {
   ratings: number;

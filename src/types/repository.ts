@@ -14,7 +14,6 @@ export interface Selection<Row> {
   orderBy?: readonly (keyof Row & string)[];
   descending?: boolean;
   limit?: number;
-  offset?: number;
 }
 
 /** Oldest first. The one order of history, charts, the last three ratings and the suggestion. */
@@ -27,10 +26,6 @@ export type SessionLink = 'reedId' | 'setId' | 'instrumentId' | 'mouthpieceId';
 export interface RatingTotal {
   ratings: number;
   ratingSum: number;
-}
-
-export interface RatingTally extends RatingTotal {
-  recentSum: number;
 }
 
 export interface Usage extends RatingTotal {

@@ -23,19 +23,23 @@ export interface Rows extends Records {
 
 export type TableName = keyof Rows;
 
-export const TABLE_NAMES: TableName[] = [
-  ...LOG_TABLES,
-  'pendingRatings',
-  'pendingNotes',
-  'pendingTakes',
-  'looseAudio',
-];
+type RecoveryTable = Exclude<TableName, LogTable>;
+
+const RECOVERY_COLUMNS: { [Table in RecoveryTable]: (keyof Rows[Table])[] } = {
+  pendingRatings: ['id'],
+  pendingNotes: ['id', 'text'],
+  pendingTakes: ['id', 'sessionId', 'startedAt', 'uri', 'durationSec'],
+  looseAudio: ['id'],
+};
+
+export const TABLE_NAMES = [...LOG_TABLES, ...Object.keys(RECOVERY_COLUMNS)] as TableName[];
+
+function isLogTable(table: TableName): table is LogTable {
+  return table in RECORD_SCHEMAS;
+}
 
 export function getColumnNames(table: TableName): string[] {
-  if (table === 'pendingRatings' || table === 'looseAudio') return ['id'];
-  if (table === 'pendingNotes') return ['id', 'text'];
-  if (table === 'pendingTakes') return ['id', 'sessionId', 'startedAt', 'uri', 'durationSec'];
-  return Object.keys(RECORD_SCHEMAS[table].shape);
+  return isLogTable(table) ? Object.keys(RECORD_SCHEMAS[table].shape) : RECOVERY_COLUMNS[table];
 }
 
 export function keyColumns(table: TableName): string[] {

@@ -4,7 +4,7 @@ import { App } from '../../src/App';
 import { createSet } from '../../src/operations/sets';
 import { createMemoryRepository } from '../support/memoryRepository';
 import { phoneAround } from '../support/phone';
-import { addReed, logOf, start } from '../support/player';
+import { addGear, addReed, logOf, start } from '../support/player';
 
 // What a browser cannot be made to do: failing storage, a failing microphone, Android's back button.
 
@@ -92,6 +92,19 @@ test('a failed save says so, keeps what was entered, and works the second time',
     sessions: [{ rating: 7 }],
     sessionNotes: [{ text: 'Worth keeping' }],
   });
+});
+
+test('an instrument choice is kept when the reed profile fails to load', async () => {
+  await addGear(phone, 'instrument', 'R13');
+  await openLiveSession();
+  const { read } = phone.repository;
+  const usageBy = () => Promise.reject(new Error('SQLITE_IOERR'));
+  phone.repository.read = (work) => read((db) => work({ ...db, sums: { ...db.sums, usageBy } }));
+
+  await tap(/Edit$/);
+  await tap(/^Instrument: None/);
+  await tap(/^R13/, 'radio');
+  expect(await screen.findByRole('button', { name: /^Instrument: R13/ })).toBeOnTheScreen();
 });
 
 describe('on slow storage', () => {

@@ -61,8 +61,9 @@ describe.each([
 
   test('filters, orders, pages and counts', async () => {
     const where = { reedId: [first.id, 'nothing'], rating: NOT_NULL };
-    const page = { where, orderBy: SESSION_ORDER, descending: true, offset: 1, limit: 2 };
+    const page = { where, orderBy: SESSION_ORDER, descending: true, limit: 3 };
     expect(await read((db) => db.sessions.listColumns(['rating'], page))).toEqual([
+      { rating: 6 },
       { rating: 7 },
       { rating: 8 },
     ]);

@@ -38,16 +38,14 @@ function matches(row, where = {}) {
   );
 }
 
-function select(rows, { where, orderBy = [], descending, limit = Infinity, offset = 0 } = {}) {
+function select(rows, { where, orderBy = [], descending, limit = Infinity } = {}) {
   function compare(a, b) {
     const column = orderBy.find((candidate) => a[candidate] !== b[candidate]);
     if (!column) return 0;
     return a[column] === null || (b[column] !== null && a[column] < b[column]) ? -1 : 1;
   }
   const sorted = rows.filter((row) => matches(row, where)).sort(compare);
-  return (descending ? sorted.reverse() : sorted)
-    .slice(offset, offset + limit)
-    .map((row) => ({ ...row }));
+  return (descending ? sorted.reverse() : sorted).slice(0, limit).map((row) => ({ ...row }));
 }
 
 function table(data, name) {

@@ -8,9 +8,9 @@ import type { HistoryEntry, HistoryOwner } from '../../queries/sessions';
 import { api } from '../../store/api';
 import { useWhileShown } from '../../store/hooks';
 import type { Navigation } from '../../types/routes';
-import { Button } from '../Button';
 import { RowCard } from '../Card';
 import { Loaded } from '../Loaded';
+import { PagedRowCard } from '../PagedRowCard';
 import { Row } from '../Row';
 import { Section } from '../Section';
 import { Text } from '../Text';
@@ -23,23 +23,26 @@ export function SessionHistory(owner: HistoryOwner): ReactNode {
   return (
     <Section title="Sessions">
       <Loaded query={query}>
-        {({ items, hasMore }) => (
-          <RowCard>
-            {items.length === 0 && (
+        {(page) =>
+          page.items.length === 0 ? (
+            <RowCard>
               <Row title="No sessions yet" subtitle="Each one appears here when it ends." />
-            )}
-            {items.map((entry) => (
-              <HistoryRow
-                key={entry.session.id}
-                entry={entry}
-                namesReed={owner.link !== 'reedId'}
-              />
-            ))}
-            {hasMore && (
-              <Button variant="plain" label="Show earlier sessions" onPress={loadNextPage} />
-            )}
-          </RowCard>
-        )}
+            </RowCard>
+          ) : (
+            <PagedRowCard
+              page={page}
+              nextPageLabel="Show earlier sessions"
+              onLoadNextPage={loadNextPage}
+              renderRow={(entry) => (
+                <HistoryRow
+                  key={entry.session.id}
+                  entry={entry}
+                  namesReed={owner.link !== 'reedId'}
+                />
+              )}
+            />
+          )
+        }
       </Loaded>
     </Section>
   );

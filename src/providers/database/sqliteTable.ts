@@ -26,13 +26,13 @@ export function sqliteTable<Name extends TableName>(
 
   function select<Result>(
     columns: readonly string[],
-    { where, orderBy, descending, limit = -1, offset = 0 }: Selection<Row> = {},
+    { where, orderBy, descending, limit = -1 }: Selection<Row> = {},
   ): Promise<Result[]> {
     const { sql, params } = conditionOf(where);
     return driver.query(
       `SELECT ${columns.join()} FROM ${table} WHERE ${sql}
-       ${orderOf(orderBy && [...orderBy, 'rowid'], descending)} LIMIT ? OFFSET ?`,
-      [...params, limit, offset],
+       ${orderOf(orderBy && [...orderBy, 'rowid'], descending)} LIMIT ?`,
+      [...params, limit],
     );
   }
 

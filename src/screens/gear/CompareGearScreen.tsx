@@ -78,7 +78,7 @@ function Verdict({ onLoadMoreReeds, ...pair }: VerdictProps): ReactNode {
       <Section title="Reed by reed">
         <PagedRowCard
           page={pairings}
-          noun="reeds"
+          nextPageLabel="Show more reeds"
           onLoadNextPage={onLoadMoreReeds}
           renderRow={(pairing) => <PairingRow key={pairing.reedId} {...pair} pairing={pairing} />}
         />

@@ -72,7 +72,7 @@ const GearPage = memo(function GearPage({ detail, onLoadMoreReeds }: GearPagePro
         <Section title={`Reeds on this ${noun}`}>
           <PagedRowCard
             page={reeds}
-            noun="reeds"
+            nextPageLabel="Show more reeds"
             onLoadNextPage={onLoadMoreReeds}
             renderRow={({ reed, usage }) => (
               <AverageRow

@@ -10,7 +10,7 @@ import { Header } from '../../components/Header';
 import { Loaded, LoadedScreen } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { gearIdsOf, kindsFor, rigOf } from '../../helpers/gearFit';
+import { kindsFor, rigOf } from '../../helpers/gearFit';
 import { prefillGear, withInstrumentPicked } from '../../helpers/gearPrefill';
 import { formatDuration } from '../../helpers/wording/time';
 import { correctSession } from '../../operations/sessions';
@@ -57,12 +57,13 @@ function EditSession({ route, detail }: Props & { detail: SessionDetail }): Reac
   const { data: profile } = api.useReedProfileQuery(reedId);
 
   function selectInstrument(instrument: Gear | null, kit: Kit): void {
-    if (!profile || (instrument?.id ?? null) === instrumentId) return;
-    const picks = withInstrumentPicked({ mouthpiece: mouthpieceId }, instrument, kit);
-    const gearIds = gearIdsOf(prefillGear({ ...profile, kit, setInstrumentId: null }, picks).rig);
-    setValue('instrumentId', gearIds.instrumentId, EDITED);
+    const selectedId = instrument?.id ?? null;
+    setValue('instrumentId', selectedId, EDITED);
     // A null `mouthpieceId` stays null: a guess would attribute the rating to the wrong gear.
-    if (mouthpieceId) setValue('mouthpieceId', gearIds.mouthpieceId, EDITED);
+    if (!mouthpieceId || !profile || selectedId === instrumentId) return;
+    const picks = withInstrumentPicked({ mouthpiece: mouthpieceId }, instrument, kit);
+    const { rig } = prefillGear({ ...profile, kit, setInstrumentId: null }, picks);
+    selectMouthpiece(rig.mouthpiece);
   }
 
   function selectMouthpiece(mouthpiece: Gear | null): void {

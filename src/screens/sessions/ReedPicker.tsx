@@ -8,6 +8,7 @@ import { OptionMark } from '../../components/forms/OptionRow';
 import { PickerRow } from '../../components/forms/PickerRow';
 import { Icon } from '../../components/Icon';
 import { Loaded } from '../../components/Loaded';
+import { PagedRowCard } from '../../components/PagedRowCard';
 import { ReedRow } from '../../components/reeds/ReedRow';
 import { Section } from '../../components/Section';
 import { Caption } from '../../components/Text';
@@ -121,12 +122,12 @@ function ReedSheet({
                 <Caption variant="label">Other reeds</Caption>
               )}
               {members.length === 0 && others.length === 0 && <Caption>There are none.</Caption>}
-              <RowCard>
-                {others.map(renderOption)}
-                {hasMore && (
-                  <Button variant="plain" label="Show more reeds" onPress={loadNextPage} />
-                )}
-              </RowCard>
+              <PagedRowCard
+                page={{ items: others, hasMore }}
+                renderRow={renderOption}
+                nextPageLabel="Show more reeds"
+                onLoadNextPage={loadNextPage}
+              />
             </>
           );
         }}
